@@ -1,0 +1,8 @@
+import type { CatalogRows } from '../catalog';
+
+export const BUILT_IN_CATALOG: CatalogRows = {
+  cableTypes: [],
+  cableSpecs: [],
+  connectorFamilies: [],
+  connectors: [],
+};
