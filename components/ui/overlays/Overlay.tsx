@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { useColors } from '@/hooks/useTheme';
+import { IsOnCardContext } from '../surface';
+
+/** Closes the overlay, then calls `afterClose`. iOS drops a modal that opens while another closes. */
+export type CloseOverlay = (afterClose?: () => void) => void;
+
+export interface OverlayProps {
+  title: string;
+  /** Called once the overlay has gone. Unmount it here. */
+  onClosed(): void;
+  children(close: CloseOverlay): ReactNode;
+}
+
+/** The modal layer under sheets, panels and dialogs. It is open for as long as it is mounted. */
+export function Overlay({ title, onClosed, children }: OverlayProps): ReactElement {
+  const colors = useColors();
+  const [closing, setClosing] = useState<{ afterClose?: () => void }>();
+
+  useEffect(() => Keyboard.dismiss(), []);
+
+  const finishClosing: CloseOverlay = (afterClose) => {
+    onClosed();
+    afterClose?.();
+  };
+  // Only iOS dismisses a modal asynchronously, and only iOS reports when it has.
+  const close: CloseOverlay =
+    Platform.OS === 'ios' ? (afterClose) => setClosing({ afterClose }) : finishClosing;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      visible={!closing}
+      onRequestClose={() => close()}
+      onDismiss={() => finishClosing(closing?.afterClose)}
+    >
+      <Pressable
+        role="button"
+        aria-label="Dismiss"
+        onPress={() => close()}
+        style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}
+      />
+      <IsOnCardContext value={false}>{children(close)}</IsOnCardContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ scrim: { outlineWidth: 0, outlineStyle: 'solid' } });
