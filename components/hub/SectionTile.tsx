@@ -1,0 +1,39 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { HStack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useOpenProjectScreen } from '@/hooks/useOpenProjectScreen';
+import { useProjectSelector } from '@/hooks/useProject';
+import type { ProjectData } from '@/lib/db/tables';
+import { SPACING } from '@/theme/metrics';
+
+export interface HubSection {
+  title: string;
+  icon: LucideIcon;
+  path: string;
+  getCount(data: ProjectData): number | string;
+}
+
+export function SectionTile({ title, icon, path, getCount }: HubSection): ReactElement {
+  const openScreen = useOpenProjectScreen();
+  const count = useProjectSelector(getCount);
+  return (
+    <Card
+      accessibleName={`${title} ${count}`}
+      onPress={() => openScreen(path)}
+      gap="xs"
+      style={styles.tile}
+    >
+      <HStack gap="xxs" justify="space-between" wrap>
+        <Icon icon={icon} color="accent" />
+        <Text variant="total">{count}</Text>
+      </HStack>
+      <Text variant="medium">{title}</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { flexGrow: 1, paddingHorizontal: SPACING.md } });

@@ -1,0 +1,3 @@
+import type { SectionSamples } from '../sectionSamples';
+
+export const endpointSamples: SectionSamples = {};

@@ -1,0 +1,26 @@
+import type { PageLayout } from '@/lib/pdf/printer';
+import pLimit from 'p-limit';
+import type { Page } from 'playwright-core';
+import { launchChromium } from './chromium';
+
+const POINTS_PER_INCH = 72;
+
+const enqueue = pLimit(1);
+let warmPage: Page | undefined;
+
+async function openPage(): Promise<Page> {
+  const browser = await launchChromium();
+  return browser.newPage({ javaScriptEnabled: false, offline: true });
+}
+
+/** Prints as expo-print does on Android: scripts off, and margins from the HTML's `@page` rule. */
+export function printWithChromium(html: string, { width, height }: PageLayout): Promise<Buffer> {
+  return enqueue(async () => {
+    if (!warmPage || warmPage.isClosed()) warmPage = await openPage();
+    await warmPage.setContent(html);
+    return warmPage.pdf({
+      width: `${width / POINTS_PER_INCH}in`,
+      height: `${height / POINTS_PER_INCH}in`,
+    });
+  });
+}

@@ -1,0 +1,28 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, FileMode } from 'expo-file-system';
+import type { DocumentPicker } from '@/lib/files/documentPicker';
+
+async function readRange(file: File, offset: number, length: number): Promise<Uint8Array> {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return await handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
+export const documentPicker: DocumentPicker = {
+  async pickDocument() {
+    // Android labels CSV and zip files with several MIME types, so the caller checks the content.
+    const { assets } = await getDocumentAsync({ type: '*/*' });
+    const asset = assets?.[0];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return {
+      fileName: asset.name,
+      byteLength: file.size,
+      readBytes: (offset, length) => readRange(file, offset, length),
+    };
+  },
+};

@@ -1,0 +1,100 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { printAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Dimensions, Platform } from 'react-native';
+import { EXPORT_FORMATS } from '@/lib/files/fileExporter';
+import type { AppendChunk, ExportFile, FileExporter, SaveOutcome } from '@/lib/files/fileExporter';
+import { assertDiskSpace } from './diskSpace';
+
+const COPY_CHUNK_BYTES = 1024 * 1024;
+
+const getExportDirectory = (): Directory => new Directory(Paths.cache, 'exports');
+
+function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof Error && 'code' in error && error.code === code;
+}
+
+/** Deletes `file` if the write fails, so that no truncated file is left behind. */
+async function streamIntoFile(
+  file: File,
+  writeContent: (appendChunk: AppendChunk) => Promise<void>,
+): Promise<void> {
+  const handle = file.open(FileMode.WriteOnly);
+  try {
+    await writeContent(async (chunk) => {
+      assertDiskSpace(chunk.length);
+      await handle.writeBytes(chunk);
+    }).finally(() => handle.close());
+  } catch (error) {
+    file.delete();
+    throw error;
+  }
+}
+
+async function copyInChunks(sourceUri: string, appendChunk: AppendChunk): Promise<void> {
+  const source = new File(sourceUri);
+  const handle = source.open(FileMode.ReadOnly);
+  try {
+    for (let offset = 0; offset < source.size; offset += COPY_CHUNK_BYTES) {
+      await appendChunk(await handle.readBytes(COPY_CHUNK_BYTES));
+    }
+  } finally {
+    handle.close();
+  }
+}
+
+function shareFile({ uri, format }: ExportFile): Promise<void> {
+  const { mimeType, uti } = EXPORT_FORMATS[format];
+  const { width, height } = Dimensions.get('window');
+  // An iPad shows the share sheet as a popover, which needs an anchor.
+  return shareAsync(uri, {
+    mimeType,
+    UTI: uti,
+    anchor: { x: width / 2, y: height, width: 1, height: 1 },
+  });
+}
+
+async function saveToPickedDirectory({ uri, fileName, format }: ExportFile): Promise<SaveOutcome> {
+  try {
+    const directory = await Directory.pickDirectoryAsync();
+    const target = directory.createFile(fileName, EXPORT_FORMATS[format].mimeType);
+    await streamIntoFile(target, (appendChunk) => copyInChunks(uri, appendChunk));
+    return 'saved';
+  } catch (error) {
+    if (hasErrorCode(error, 'ERR_PICKER_CANCELLED')) return 'cancelled';
+    throw error;
+  }
+}
+
+export const fileExporter: FileExporter = {
+  shareFile,
+
+  async createFile(fileName, format, writeContent) {
+    // Its own directory, because another app may still be reading an export of the same name.
+    const file = new File(getExportDirectory(), randomUUID(), fileName);
+    file.create({ intermediates: true });
+    await streamIntoFile(file, writeContent);
+    return { uri: file.uri, fileName, format };
+  },
+
+  async previewPdf({ uri }) {
+    try {
+      await printAsync({ uri });
+    } catch (error) {
+      // iOS rejects when the user closes the preview without printing.
+      if (!hasErrorCode(error, 'ERR_PRINT_INCOMPLETE')) throw error;
+    }
+  },
+
+  async saveToDevice(file) {
+    if (Platform.OS === 'android') return saveToPickedDirectory(file);
+    await shareFile(file);
+    return 'unknown';
+  },
+
+  async deleteTemporaryFiles() {
+    const directory = getExportDirectory();
+    if (directory.exists) directory.delete();
+  },
+};

@@ -1,0 +1,45 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import type { ImagePickerResult } from 'expo-image-picker';
+import type { ImageService } from '@/lib/photos/imageService';
+import { consumeFile } from './consumeFile';
+
+const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG };
+
+function listAssetUris({ assets }: ImagePickerResult): string[] {
+  return assets?.map((asset) => asset.uri) ?? [];
+}
+
+export const imageService: ImageService = {
+  async takePhoto() {
+    const { granted } = await requestCameraPermissionsAsync();
+    if (!granted) return { status: 'denied' };
+    const [uri] = listAssetUris(await launchCameraAsync({ mediaTypes: 'images' }));
+    return uri ? { status: 'taken', uri } : { status: 'cancelled' };
+  },
+
+  async pickImages({ multiple }) {
+    return listAssetUris(
+      await launchImageLibraryAsync({ mediaTypes: 'images', allowsMultipleSelection: multiple }),
+    );
+  },
+
+  async recoverPendingImages() {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? listAssetUris(result) : [];
+  },
+
+  async encodeImage(uri, { maxSize, format, quality }) {
+    const context = ImageManipulator.manipulate(uri, { maxWidth: maxSize, maxHeight: maxSize });
+    const image = await context.renderAsync().finally(() => context.release());
+    const saved = await image
+      .saveAsync({ format: SAVE_FORMATS[format], compress: quality })
+      .finally(() => image.release());
+    return { bytes: await consumeFile(saved.uri), width: saved.width, height: saved.height };
+  },
+};
