@@ -1,0 +1,3 @@
+import type { ScreenEntry } from '../support/screenVariants';
+
+export const FAT_SCREENS: ScreenEntry[] = [];

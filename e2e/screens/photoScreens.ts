@@ -1,0 +1,3 @@
+import type { ScreenEntry } from '../support/screenVariants';
+
+export const PHOTO_SCREENS: ScreenEntry[] = [];

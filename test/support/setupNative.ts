@@ -1,0 +1,12 @@
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+// React Native reports text outside <Text>, among other faults, only through console.error.
+beforeEach(() => {
+  jest.spyOn(console, 'error').mockClear();
+});
+
+afterEach(() => {
+  expect(console.error).not.toHaveBeenCalled();
+});
