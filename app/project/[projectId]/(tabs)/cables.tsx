@@ -1,0 +1,1 @@
+export { CablesScreen as default } from '@/components/cables/CablesScreen';
