@@ -5,6 +5,11 @@ export type CableRun = Row<'cableRuns'>;
 /** What describes one end, without the identity of its row. */
 export type CableEnd = Omit<Row<'cableEnds'>, 'id' | 'projectId'>;
 
+export type Heatshrink = Pick<
+  CableEnd,
+  'hsEnabled' | 'hsLength' | 'hsUnit' | 'hsSize' | 'hsColour'
+>;
+
 /** A stored cable run together with both of its ends. */
 export type Cable = CableRun & { endA: CableEnd; endB: CableEnd };
 

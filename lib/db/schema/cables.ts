@@ -9,6 +9,7 @@ export const cableEnds = defineProjectTable('cable_ends', {
   gender: text({ enum: ['m', 'f', 'none'] }).notNull(),
   connectorCount: integer().notNull(),
   ferruleAwg: integer(),
+  /** The ferrules of the whole end, whatever `connectorCount` is. */
   ferruleConductors: integer(),
   hsEnabled: defineFlag(),
   /** Micrometres. */
