@@ -468,6 +468,7 @@ CREATE TABLE `survey_answers` (
 	`state` text NOT NULL,
 	`yes` integer,
 	`value` text,
+	`formattedValue` text,
 	`text` text,
 	`copied` integer NOT NULL,
 	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
@@ -481,10 +482,15 @@ CREATE TABLE `survey_settings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`projectId` text NOT NULL,
 	`mode` text NOT NULL,
+	`lastPage` text,
+	`lastAreaId` text,
+	`lastQuestionId` text,
 	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE INDEX `survey_settings_projectId` ON `survey_settings` (`projectId`);--> statement-breakpoint
+CREATE INDEX `survey_settings_lastAreaId` ON `survey_settings` (`lastAreaId`);--> statement-breakpoint
+CREATE INDEX `survey_settings_lastQuestionId` ON `survey_settings` (`lastQuestionId`);--> statement-breakpoint
 CREATE TABLE `switch_ports` (
 	`id` text PRIMARY KEY NOT NULL,
 	`projectId` text NOT NULL,

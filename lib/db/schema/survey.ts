@@ -2,14 +2,20 @@ import { integer, text } from 'drizzle-orm/sqlite-core';
 import { defineFlag, defineProjectTable, defineReference } from './builders';
 import { rooms } from './rooms';
 
-const defineSection = () =>
-  text({ enum: ['power', 'mounting', 'network', 'access', 'hazards'] }).notNull();
+const SECTIONS = ['power', 'mounting', 'network', 'access', 'hazards'] as const;
+
+const defineSection = () => text({ enum: SECTIONS }).notNull();
 
 /** Null stands for the site. */
 const defineRoomScope = () => defineReference(rooms, 'cascade');
 
 export const surveySettings = defineProjectTable('survey_settings', {
   mode: text({ enum: ['quick', 'full'] }).notNull(),
+  /** The position that the survey reopens at. `lastPage` is null until there is one. */
+  lastPage: text({ enum: ['start', ...SECTIONS, 'photos'] }),
+  /** A room's id, or the id that stands for the site. The room may no longer exist. */
+  lastAreaId: text(),
+  lastQuestionId: text(),
 });
 
 export const customQuestions = defineProjectTable('custom_questions', {
@@ -27,9 +33,13 @@ export const surveyAnswers = defineProjectTable('survey_answers', {
   questionId: text().notNull(),
   /** The wording when it was answered, so that the answer outlives a retired question. */
   question: text().notNull(),
-  state: text({ enum: ['unanswered', 'answered', 'unknown', 'na'] }).notNull(),
+  /** `invalid` is a measurement that does not parse. It counts as unanswered. */
+  state: text({ enum: ['unanswered', 'answered', 'unknown', 'na', 'invalid'] }).notNull(),
   yes: integer({ mode: 'boolean' }),
+  /** A choice key, a number, a length in micrometres, or the text as typed. */
   value: text(),
+  /** The answer in words, because `value` cannot be interpreted once its question is retired. */
+  formattedValue: text(),
   /** The answer's note. */
   text: text(),
   copied: defineFlag(),
