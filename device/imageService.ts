@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
@@ -41,5 +42,10 @@ export const imageService: ImageService = {
       .saveAsync({ format: SAVE_FORMATS[format], compress: quality })
       .finally(() => image.release());
     return { bytes: await consumeFile(saved.uri), width: saved.width, height: saved.height };
+  },
+
+  async releaseImage(uri) {
+    // Only the picker's own copy is ours to delete, never an original in the user's library.
+    if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
   },
 };

@@ -9,28 +9,35 @@ import { Image, Modal, StyleSheet, View } from 'react-native';
 export function PhotoViewer({
   uris,
   initialIndex,
-  renderHeader,
-  renderFooter,
+  header,
+  footer,
+  onIndexChange,
   onClose,
 }: PhotoViewerProps<ReactNode>): ReactElement {
   const [index, setIndex] = useState(initialIndex);
+  const uri = uris[index];
+
+  function showPage(nextIndex: number): void {
+    setIndex(nextIndex);
+    onIndexChange(nextIndex);
+  }
+
   return (
     <Modal aria-label="Photo viewer" onRequestClose={onClose}>
       <View style={styles.viewer}>
-        {renderHeader(index)}
-        <Image
-          aria-label="Photo"
-          source={{ uri: uris[index] }}
-          resizeMode="contain"
-          style={styles.image}
-        />
+        {header}
+        <View style={styles.fill}>
+          {uri ? (
+            <Image aria-label="Photo" source={{ uri }} resizeMode="contain" style={styles.fill} />
+          ) : null}
+        </View>
         <HStack justify="center">
-          {index > 0 ? <Chip label="Previous" onPress={() => setIndex(index - 1)} /> : null}
+          {index > 0 ? <Chip label="Previous" onPress={() => showPage(index - 1)} /> : null}
           {index < uris.length - 1 ? (
-            <Chip label="Next" onPress={() => setIndex(index + 1)} />
+            <Chip label="Next" onPress={() => showPage(index + 1)} />
           ) : null}
         </HStack>
-        {renderFooter(index)}
+        {footer}
       </View>
     </Modal>
   );
@@ -38,5 +45,5 @@ export function PhotoViewer({
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: 'black' },
-  image: { flex: 1 },
+  fill: { flex: 1 },
 });

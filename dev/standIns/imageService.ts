@@ -28,4 +28,6 @@ export const imageService: ImageService = {
     const blob = await canvas.convertToBlob({ type: `image/${format}`, quality });
     return { bytes: new Uint8Array(await blob.arrayBuffer()), width, height };
   },
+
+  releaseImage: async (uri) => URL.revokeObjectURL(uri),
 };

@@ -22,13 +22,17 @@ export interface ImageService {
   recoverPendingImages(): Promise<string[]>;
   /** Re-encodes the image upright and without metadata. */
   encodeImage(uri: string, options: EncodeOptions): Promise<EncodedImage>;
+  /** Deletes the temporary copy behind a URI from the camera or library. It still holds its GPS. */
+  releaseImage(uri: string): Promise<void>;
 }
 
 /** `Node` is React's node type, which `lib/` cannot import. */
 export interface PhotoViewerProps<Node> {
-  uris: readonly string[];
+  /** One per page. A null page is blank. */
+  uris: readonly (string | null)[];
   initialIndex: number;
-  renderHeader(index: number): Node;
-  renderFooter(index: number): Node;
+  header: Node;
+  footer: Node;
+  onIndexChange(index: number): void;
   onClose(): void;
 }
