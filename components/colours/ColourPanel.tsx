@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Panel } from '@/components/ui/overlays/Panel';
+import { ScrollBody } from '@/components/ui/screen/ScrollScreen';
+import { TextField } from '@/components/ui/TextField';
+import { findColourWord } from '@/lib/cables/colours';
+import { ColourGrid } from './ColourGrid';
+import type { ColourChoiceProps } from './ColourGrid';
+
+interface ColourPanelProps extends ColourChoiceProps {
+  title: string;
+  onClose(): void;
+}
+
+/** A choice of colours that also accepts the user's own text. */
+export function ColourPanel({ title, onClose, ...choice }: ColourPanelProps): ReactElement {
+  const [text, setText] = useState(findColourWord(choice.value) ? '' : (choice.value ?? ''));
+  const ownText = text.trim();
+
+  function submitOwnText(): void {
+    if (ownText) choice.onChange(findColourWord(ownText) ?? ownText);
+  }
+
+  return (
+    <Panel
+      title={title}
+      onClose={onClose}
+      footer={ownText ? <Button label={`Use “${ownText}”`} onPress={submitOwnText} /> : null}
+    >
+      <ScrollBody>
+        <ColourGrid {...choice} />
+        <TextField
+          label="Or in your own words"
+          placeholder="Red and white, numbered ring…"
+          value={text}
+          onChangeText={setText}
+          enterKeyHint="done"
+          onSubmitEditing={submitOwnText}
+        />
+      </ScrollBody>
+    </Panel>
+  );
+}

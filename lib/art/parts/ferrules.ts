@@ -1,0 +1,42 @@
+import {
+  drawDetail,
+  drawOutline,
+  drawSolid,
+  spaceEvenly,
+  traceBarrel,
+  traceFrame,
+  traceRing,
+} from '../shapes';
+import type { Figure } from '../shapes';
+import { moveFigure, repeatAtRows, scaleFigure, thinStrokes } from '../transform';
+import { drawWires } from './cable';
+import { drawText } from './lettering';
+
+const MAX_DRAWN_FERRULES = 5;
+
+/** A tube and its funnel, from x 8 to 40. */
+function drawFerrule(): Figure {
+  return drawOutline(traceBarrel(8, 24, 1.7), 'M24 18.3l3-2h13v7.4H27l-3-2z');
+}
+
+/** One ferrule per conductor. A count that does not fit is written beside them. */
+export function drawFerrulesSide(conductorCount: number): Figure {
+  const drawnCount = Math.min(conductorCount, MAX_DRAWN_FERRULES);
+  const pitch = Math.min(11, 39 / drawnCount);
+  const ys = spaceEvenly(drawnCount, pitch);
+  const ferrule = scaleFigure(drawFerrule(), pitch / 11, 40);
+  return [
+    repeatAtRows(drawnCount > 3 ? thinStrokes(ferrule) : ferrule, ys),
+    drawWires(40, ys),
+    conductorCount > drawnCount ? drawText(`×${conductorCount}`, 76, 7) : [],
+  ];
+}
+
+export function drawFerruleFace(): Figure {
+  return [drawOutline(traceRing(12)), drawDetail(traceRing(8)), drawSolid(traceFrame(7, 7, 1.5))];
+}
+
+/** A small ferrule above the boot, for a connector whose shell hides its terminals. */
+export function drawFerruleMark(): Figure {
+  return thinStrokes(moveFigure(scaleFigure(drawFerrule(), 0.7, 40), 54, -15.5));
+}
