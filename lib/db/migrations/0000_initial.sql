@@ -100,8 +100,16 @@ CREATE TABLE `cable_specs` (
 	`sortOrder` integer NOT NULL,
 	`builtIn` integer NOT NULL,
 	`cableTypeId` text NOT NULL,
+	`isGeneric` integer NOT NULL,
 	`conductors` integer,
+	`shieldCount` integer,
 	`awg` integer,
+	`areaMm2` real,
+	`outerDiameter` integer,
+	`impedanceOhms` integer,
+	`maxRunLength` integer,
+	`isPlenum` integer,
+	`isUsuallyBought` integer NOT NULL,
 	FOREIGN KEY (`cableTypeId`) REFERENCES `cable_types`(`id`) ON UPDATE no action ON DELETE restrict
 );
 --> statement-breakpoint
@@ -120,6 +128,8 @@ CREATE TABLE `connector_families` (
 	`sortOrder` integer NOT NULL,
 	`builtIn` integer NOT NULL,
 	`parentId` text,
+	`isHeading` integer NOT NULL,
+	`artKey` text NOT NULL,
 	FOREIGN KEY (`parentId`) REFERENCES `connector_families`(`id`) ON UPDATE no action ON DELETE restrict
 );
 --> statement-breakpoint
@@ -131,7 +141,15 @@ CREATE TABLE `connectors` (
 	`builtIn` integer NOT NULL,
 	`familyId` text NOT NULL,
 	`genders` text NOT NULL,
+	`genderWording` text NOT NULL,
 	`artKey` text NOT NULL,
+	`contactCount` integer,
+	`impedanceOhms` integer,
+	`maxCableDiameter` integer,
+	`thickestAwg` integer,
+	`isPanel` integer NOT NULL,
+	`hasScrewTerminals` integer NOT NULL,
+	`isMains` integer NOT NULL,
 	FOREIGN KEY (`familyId`) REFERENCES `connector_families`(`id`) ON UPDATE no action ON DELETE restrict
 );
 --> statement-breakpoint

@@ -1,0 +1,70 @@
+// The ways that people write a catalogue entry, shared by search and by exact matching.
+import { foldText } from '@/lib/text/search';
+import type { CableSpec, Catalog, Connector, Gender } from './catalog';
+import { getGenderLabel, insertGenderWord } from './wording';
+
+export interface ConnectorSpelling {
+  text: string;
+  /** Null when `text` names no gender. */
+  gender: Gender | null;
+}
+
+const GENDER_WORDS: Record<Gender, string[]> = { m: ['male', 'm'], f: ['female', 'f'], none: [] };
+const NEMA_GENDER_LETTERS: Record<Gender, string[]> = { m: ['p'], f: ['r'], none: [] };
+
+/** A number with its point or slash ("3.81", "1/4"), or a run of letters. */
+const TOKEN = /\d+(?:[./]\d+)*|\p{L}+/gu;
+
+/** Splits text into lower-case words and numbers: "RJ-45" and "rj45" both give "rj", "45". */
+export function tokenizeName(text: string): string[] {
+  const normalized = foldText(text.normalize('NFKC'))
+    .replaceAll('⁄', '/')
+    .replaceAll('×', 'x')
+    .replace(/ω|ohms/g, 'ohm')
+    .replace(/(\d),(\d)/g, '$1.$2')
+    .replace(/(\d) ?(?:inch|in)\b/g, '$1 ');
+  return normalized.match(TOKEN) ?? [];
+}
+
+/** Joins tokens without spaces, except between two numbers, which must not merge into one. */
+export function joinTokens(tokens: readonly string[]): string {
+  return tokens
+    .join(' ')
+    .replace(/(\d) (?=\d)/g, '$1/')
+    .replaceAll(' ', '');
+}
+
+/** Returns a key that is equal for spellings that differ only in case, spacing or punctuation. */
+export function toSpellingKey(text: string): string {
+  return joinTokens(tokenizeName(text));
+}
+
+export function listNames(entry: { name: string; aliases: readonly string[] }): string[] {
+  return [entry.name, ...entry.aliases];
+}
+
+function listGenderWords(connector: Connector, gender: Gender): string[] {
+  if (gender === 'none') return [];
+  const label = getGenderLabel(connector, gender).toLowerCase();
+  const letters = connector.familyId === 'nema' ? NEMA_GENDER_LETTERS[gender] : [];
+  return [...new Set([label, ...GENDER_WORDS[gender], ...letters])];
+}
+
+/** Lists each name alone and with each word for a gender: "XLR", "XLR female", "XLR f". */
+export function listConnectorSpellings(connector: Connector): ConnectorSpelling[] {
+  return listNames(connector).flatMap((name) => [
+    { text: name, gender: null },
+    ...connector.genders.flatMap((gender) =>
+      listGenderWords(connector, gender).map((word) => ({
+        text: insertGenderWord(name, word),
+        gender,
+      })),
+    ),
+  ]);
+}
+
+/** Lists each name alone and after its type's name: "12/2", "Speaker 12/2". */
+export function listCableSpellings(spec: CableSpec, catalog: Catalog): string[] {
+  const typeName = catalog.cableTypes.getById(spec.cableTypeId).name;
+  return listNames(spec).flatMap((name) => [name, `${typeName} ${name}`]);
+}
