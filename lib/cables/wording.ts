@@ -1,0 +1,88 @@
+// The words for a cable, shared by the screens, the report and the CSV schedule.
+import type { Catalog } from '@/lib/catalog/catalog';
+import { describeConnector } from '@/lib/catalog/wording';
+import { findRoomName } from '@/lib/rooms/rooms';
+import type { Room } from '@/lib/rooms/rooms';
+import { formatCount } from '@/lib/text/phrases';
+import { formatLength } from '@/lib/units/length';
+import type { ProjectUnit } from '@/lib/units/length';
+import type { Cable, CableEnd, Heatshrink } from './cable';
+
+export const ESTIMATED_TEXT = 'Estimated: measure first';
+
+/** The cross-section in mm² that a ferrule is sold under. Other gauges have no agreed one. */
+const FERRULE_AREA_BY_AWG: Record<number, number> = {
+  10: 6,
+  12: 4,
+  14: 2.5,
+  16: 1.5,
+  17: 1,
+  18: 0.75,
+  20: 0.5,
+  22: 0.34,
+  24: 0.25,
+  26: 0.14,
+};
+
+/** Formats "22 AWG / 0.34 mm²", or "28 AWG" for a gauge with no metric ferrule size. */
+export function describeFerruleSize(awg: number): string {
+  const area = FERRULE_AREA_BY_AWG[awg];
+  return area ? `${awg} AWG / ${area} mm²` : `${awg} AWG`;
+}
+
+function describeFerrules({ ferruleAwg, ferruleConductors }: CableEnd): string {
+  const ferrules =
+    ferruleConductors === null ? 'Ferrules' : formatCount(ferruleConductors, 'ferrule');
+  return ferruleAwg === null ? ferrules : `${ferrules}, ${ferruleAwg} AWG`;
+}
+
+/** Formats "XLR 3 male", "2 × RCA male", "3 ferrules, 22 AWG" or a connector "with" its ferrules. */
+export function describeEnd(end: CableEnd, catalog: Catalog): string {
+  if (end.kind === 'ferrule') return describeFerrules(end);
+  const connector = catalog.connectors.findById(end.connectorId);
+  if (!connector) return 'Not set';
+  const name = describeConnector(connector, end.gender);
+  const connectors = end.connectorCount > 1 ? `${end.connectorCount} × ${name}` : name;
+  return end.ferruleConductors === null
+    ? connectors
+    : `${connectors} with ${describeFerrules(end)}`;
+}
+
+/** Formats "3/8 in red, cut 1 in" or "No heatshrink". */
+export function describeHeatshrink(heatshrink: Heatshrink): string {
+  const { hsEnabled, hsSize, hsColour, hsLength, hsUnit } = heatshrink;
+  if (!hsEnabled) return 'No heatshrink';
+  const tubing = [hsSize, hsColour?.toLowerCase()].filter(Boolean).join(' ') || 'Heatshrink';
+  return hsLength === null ? tubing : `${tubing}, cut ${formatLength(hsLength, hsUnit)}`;
+}
+
+/** Formats "4 × 10 ft". */
+export function describeCut(
+  { quantity, lengthEach }: Pick<Cable, 'quantity' | 'lengthEach'>,
+  unit: ProjectUnit,
+): string {
+  return `${quantity} × ${formatLength(lengthEach, unit)}`;
+}
+
+/** Formats "Black jacket" or "Black jacket, yellow collar". */
+export function describeColours({
+  jacketColour,
+  collar,
+}: Pick<Cable, 'jacketColour' | 'collar'>): string {
+  const jacket = `${jacketColour} jacket`;
+  return collar
+    ? `${jacket}, ${collar.replace(/^[A-Z][a-z/]+$/, (word) => word.toLowerCase())} collar`
+    : jacket;
+}
+
+/** Formats "Stage left to Rack", "Rack" within one room, "From Rack", "To Rack" or "". */
+export function describeFromTo(
+  { fromRoomId, toRoomId }: Pick<Cable, 'fromRoomId' | 'toRoomId'>,
+  rooms: readonly Room[],
+): string {
+  const fromName = findRoomName(rooms, fromRoomId);
+  const toName = findRoomName(rooms, toRoomId);
+  if (fromName && toName) return fromRoomId === toRoomId ? fromName : `${fromName} to ${toName}`;
+  if (fromName) return `From ${fromName}`;
+  return toName ? `To ${toName}` : '';
+}
