@@ -1,0 +1,48 @@
+import { uniq } from 'es-toolkit';
+import type { Transaction } from '@/lib/db/repository';
+import { listIds } from '@/lib/db/rows';
+import { indexAnswers, isAnswered } from './answers';
+import type { Answer } from './answers';
+import type { Area } from './area';
+
+export function listCopyableAnswers({ items }: Area): Answer[] {
+  return items.flatMap(({ question, answer }) =>
+    answer && isAnswered(answer) && !question.isNeverCopied ? answer : [],
+  );
+}
+
+/** Fills the unanswered questions of each target room. Notes and photos are not copied. */
+export async function copyRoomAnswers(
+  transaction: Transaction,
+  source: Area,
+  targetRoomIds: readonly string[],
+): Promise<void> {
+  const sourceAnswers = listCopyableAnswers(source);
+  const storedAnswers = await transaction.listRows('surveyAnswers', { roomId: targetRoomIds });
+
+  const copies = targetRoomIds.flatMap((roomId) => {
+    const targetAnswers = indexAnswers(storedAnswers, roomId);
+    return sourceAnswers.flatMap((answer) => {
+      const target = targetAnswers.get(answer.questionId);
+      if (target && target.state !== 'unanswered') return [];
+      return {
+        ...answer,
+        id: target?.id ?? transaction.createId(),
+        roomId,
+        text: target?.text ?? null,
+        copied: true,
+      };
+    });
+  });
+
+  await transaction.saveRows('surveyAnswers', copies);
+  await transaction.updateRows('rooms', uniq(copies.map((copy) => copy.roomId)), {
+    copyConfirmed: false,
+  });
+}
+
+export async function confirmRoom(transaction: Transaction, roomId: string): Promise<void> {
+  const copies = await transaction.listRows('surveyAnswers', { roomId, copied: true });
+  await transaction.updateRows('surveyAnswers', listIds(copies), { copied: false });
+  await transaction.updateRows('rooms', [roomId], { copyConfirmed: true });
+}

@@ -1,0 +1,89 @@
+// Estimates a cable's length from room sizes. All lengths are in micrometres.
+import { sumBy } from 'es-toolkit';
+import { toMicrometres } from '@/lib/units/length';
+import type { ProjectUnit } from '@/lib/units/length';
+
+export const SPAN_LABELS = {
+  wall: 'Along one wall',
+  middle: 'To mid-room',
+  corner: 'To the far corner',
+};
+
+export const END_HEIGHT_LABELS = {
+  floor: 'Floor',
+  table: 'Table',
+  display: 'Display',
+  ceiling: 'Ceiling',
+};
+
+export type Span = keyof typeof SPAN_LABELS;
+export type EndHeight = keyof typeof END_HEIGHT_LABELS;
+
+export const MARGIN_PERCENT = 10;
+
+const FIXED_END_HEIGHTS = {
+  floor: 0,
+  table: toMicrometres(0.75, 'm'),
+  display: toMicrometres(1.5, 'm'),
+};
+const SLACK_PER_END: Record<ProjectUnit, number> = {
+  m: toMicrometres(1, 'm'),
+  ft: toMicrometres(3, 'ft'),
+};
+const ROUNDING_STEPS: Record<ProjectUnit, number> = {
+  m: toMicrometres(0.5, 'm'),
+  ft: toMicrometres(1, 'ft'),
+};
+
+export interface RoomGeometry {
+  length: number;
+  width: number;
+  height: number;
+  /** Null when the survey does not say at which level the cables run. */
+  routeLevel: 'high' | 'low' | null;
+}
+
+/** The part of a cable that runs inside one room, with the one or two ends that are there. */
+export interface Leg {
+  geometry: RoomGeometry;
+  span: Span;
+  endHeights: readonly EndHeight[];
+}
+
+export interface Estimate {
+  horizontal: number;
+  vertical: number;
+  slack: number;
+  length: number;
+}
+
+function measureHorizontal({ geometry: { length, width }, span }: Leg): number {
+  return { wall: width / 2, middle: (length + width) / 2, corner: length + width }[span];
+}
+
+/** With no surveyed route level it takes the longer of the two, so that the cable is not short. */
+function measureVertical({ geometry: { height, routeLevel }, endHeights }: Leg): number {
+  const heights = endHeights.map((end) => (end === 'ceiling' ? height : FIXED_END_HEIGHTS[end]));
+  const byLevel = {
+    high: sumBy(heights, (endHeight) => Math.abs(height - endHeight)),
+    low: sumBy(heights, (endHeight) => endHeight),
+  };
+  return routeLevel ? byLevel[routeLevel] : Math.max(byLevel.high, byLevel.low);
+}
+
+/** `routeLength` is the measured route between two rooms, or 0 within one room. */
+export function estimateLength(
+  legs: readonly Leg[],
+  routeLength: number,
+  unit: ProjectUnit,
+): Estimate {
+  const horizontal = sumBy(legs, measureHorizontal);
+  const vertical = sumBy(legs, measureVertical);
+  const slack = 2 * SLACK_PER_END[unit];
+  const step = ROUNDING_STEPS[unit];
+  // Multiplying by 1.1 would round an exact result up by a whole step.
+  const stepCount = Math.ceil(
+    ((horizontal + vertical + routeLength + slack) * (100 + MARGIN_PERCENT)) / (100 * step),
+  );
+  return { horizontal, vertical, slack, length: stepCount * step };
+}

@@ -1,0 +1,62 @@
+import { sortBy } from 'es-toolkit';
+import { isAnswered } from './answers';
+import type { Area, SurveyItem } from './area';
+import { SECTIONS } from './questions';
+import type { Question } from './questions';
+import type { SurveySettings } from './settings';
+import { SECTION_LABELS } from './wording';
+
+export type Page = NonNullable<SurveySettings['lastPage']>;
+
+export interface Position {
+  page: Page;
+  questionId: string | null;
+}
+
+export const START_POSITION: Position = { page: 'start', questionId: null };
+
+export const PAGE_LABELS: Record<Page, string> = {
+  start: 'Start',
+  ...SECTION_LABELS,
+  photos: 'Photos',
+};
+
+export const PAGES: readonly Page[] = ['start', ...SECTIONS, 'photos'];
+
+/** Stop-work questions lead the opening page, so asbestos is asked before anyone lifts a tile. */
+export function listPageItems(area: Area, page: Page): SurveyItem[] {
+  if (page !== 'start') return area.items.filter((item) => item.question.section === page);
+  const openingItems = area.items.filter((item) => item.question.isFirst);
+  return sortBy(openingItems, [
+    ({ question }) => !question.concern?.stopTopic || Boolean(question.showIf),
+  ]);
+}
+
+export function getQuestionPosition(question: Question): Position {
+  return { page: question.isFirst ? 'start' : question.section, questionId: question.id };
+}
+
+export function getStoredPosition(settings: SurveySettings, areaId: string): Position | null {
+  const { lastAreaId, lastPage, lastQuestionId } = settings;
+  return lastPage && lastAreaId === areaId ? { page: lastPage, questionId: lastQuestionId } : null;
+}
+
+/** Finds the first unanswered question after `position`, and wraps round at the end. */
+export function findNextUnanswered(area: Area, position: Position): Position | null {
+  const steps = PAGES.flatMap((page) => [
+    { page, questionId: null, isUnanswered: false },
+    ...listPageItems(area, page).map(({ question, answer, isInView }) => ({
+      page,
+      questionId: question.id,
+      isUnanswered: isInView && !isAnswered(answer),
+    })),
+  ]);
+  const nextIndex =
+    steps.findIndex(
+      ({ page, questionId }) => page === position.page && questionId === position.questionId,
+    ) + 1;
+  const step = [...steps.slice(nextIndex), ...steps.slice(0, nextIndex)].find(
+    ({ isUnanswered }) => isUnanswered,
+  );
+  return step ? { page: step.page, questionId: step.questionId } : null;
+}
