@@ -3,7 +3,7 @@ import { AppProviders } from '@/components/app/AppProviders';
 import { openMemoryRepository } from './memoryRepository';
 
 /** Renders the real routes at `url`, over in-memory stand-ins that hold `projects`. */
-export async function renderApp(url: string, ...projects) {
+export async function renderApp(url: string, { projects = [], serviceOverrides = {} } = {}) {
   const fixture = await openMemoryRepository(...projects);
   const services = {
     ...fixture.services,
@@ -11,6 +11,7 @@ export async function renderApp(url: string, ...projects) {
     images: { recoverPendingImages: async () => [] },
     exporter: { deleteTemporaryFiles: async () => {} },
     PhotoViewer: () => null,
+    ...serviceOverrides,
   };
   await renderRouter('./app', {
     initialUrl: url,
