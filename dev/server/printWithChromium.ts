@@ -1,9 +1,8 @@
 import type { PageLayout } from '@/lib/pdf/printer';
 import pLimit from 'p-limit';
 import type { Page } from 'playwright-core';
+import { POINTS_PER_INCH } from '../../lib/pdf/pageLayout';
 import { launchChromium } from './chromium';
-
-const POINTS_PER_INCH = 72;
 
 const enqueue = pLimit(1);
 let warmPage: Page | undefined;

@@ -337,6 +337,7 @@ CREATE TABLE `export_settings` (
 	`fromPresetId` text,
 	`branded` integer NOT NULL,
 	`notes` text NOT NULL,
+	`surveyOwner` text,
 	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`toPresetId`) REFERENCES `contact_presets`(`id`) ON UPDATE no action ON DELETE set null,
 	FOREIGN KEY (`fromPresetId`) REFERENCES `contact_presets`(`id`) ON UPDATE no action ON DELETE set null

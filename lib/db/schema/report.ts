@@ -1,5 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { defineFlag, defineProjectTable, defineReference } from './builders';
+import { customActions } from './survey';
 
 export const contactPresets = sqliteTable('contact_presets', {
   id: text().primaryKey(),
@@ -26,4 +27,6 @@ export const exportSettings = defineProjectTable('export_settings', {
   fromPresetId: defineReference(contactPresets, 'set null'),
   branded: defineFlag(),
   notes: text().notNull(),
+  /** Null prints every owner's actions. */
+  surveyOwner: text({ enum: customActions.owner.enumValues }),
 });

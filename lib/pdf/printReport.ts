@@ -1,0 +1,119 @@
+// The entry to the renderers and the PDF library. The app loads it with `import()` on first use.
+import type { PDFDocument } from '@cantoo/pdf-lib';
+import { compact, sumBy } from 'es-toolkit';
+import { flattenBlocks } from '@/lib/report/blocks';
+import {
+  collectCss,
+  composeSection,
+  composeShortReport,
+  hasCover,
+} from '@/lib/report/composeReport';
+import { buildPageRule } from '@/lib/report/document';
+import { getReportTitle } from '@/lib/report/exportSettings';
+import { renderCover } from '@/lib/report/firstPage';
+import type { Html } from '@/lib/report/html';
+import { countPhotos } from '@/lib/report/parts/photos';
+import type { ReportContext, ReportOptions } from '@/lib/report/section';
+import { throwIfCancelled } from '@/lib/tasks/task';
+import type { TaskControl } from '@/lib/tasks/task';
+import { formatDateTime } from '@/lib/text/dates';
+import { assemblePdf, countPages, parsePdf } from './assemblePdf';
+import { getPageLayout } from './pageLayout';
+import type { Printer } from './printer';
+import { loadImageDataUri, LOGO_ENCODING, PHOTO_ENCODING } from './printImages';
+import type { ImageSource } from './printImages';
+import { printInParts } from './printInParts';
+
+export interface PrintServices extends ImageSource {
+  printer: Printer;
+}
+
+/** Blocks that start on a new page and are printed on their own. */
+type Chapter = readonly Html[];
+type PrintChapter = (chapter: Chapter) => Promise<PDFDocument[]>;
+
+/** Progress has one step for each chapter, one for each photo and one for assembling the PDF. */
+function createChapterPrinter(
+  chapters: readonly Chapter[],
+  options: ReportOptions,
+  services: PrintServices,
+  control: TaskControl,
+): PrintChapter {
+  const layout = getPageLayout(options.paper);
+  const css = buildPageRule(services.printer.engine, layout) + collectCss(options);
+  const photoCount = sumBy(chapters.flat(), countPhotos);
+  let loadedPhotoCount = 0;
+  let printedChapterCount = 0;
+
+  function startStep(message: string): void {
+    throwIfCancelled(control);
+    const completed = loadedPhotoCount + printedChapterCount;
+    control.onProgress({ message, completed, total: photoCount + chapters.length + 1 });
+  }
+
+  function loadPhoto(fileName: string): Promise<string | null> {
+    loadedPhotoCount += 1;
+    startStep(`Photo ${loadedPhotoCount} of ${photoCount}`);
+    return loadImageDataUri(services, fileName, PHOTO_ENCODING);
+  }
+
+  async function printHtml(documentHtml: string): Promise<PDFDocument> {
+    startStep('Laying out pages');
+    return parsePdf(await services.printer.printToPdf(documentHtml, layout));
+  }
+
+  return async (chapter) => {
+    const parts = await printInParts(chapter, { css, loadPhoto, printHtml });
+    printedChapterCount += 1;
+    return parts;
+  };
+}
+
+/** The cover is printed last, when the page on which each section starts is known. */
+async function printCover(
+  context: ReportContext,
+  logoUri: string | null,
+  sections: readonly PDFDocument[][],
+  printChapter: PrintChapter,
+): Promise<PDFDocument[]> {
+  function printWithPageCount(coverPageCount: number): Promise<PDFDocument[]> {
+    const pageNumbers = sections.map(
+      (_parts, index) => coverPageCount + countPages(sections.slice(0, index).flat()) + 1,
+    );
+    return printChapter(flattenBlocks(renderCover(context, logoUri, pageNumbers)));
+  }
+  const cover = await printWithPageCount(1);
+  return countPages(cover) === 1 ? cover : printWithPageCount(countPages(cover));
+}
+
+export async function printReport(
+  context: ReportContext,
+  services: PrintServices,
+  control: TaskControl,
+): Promise<Uint8Array> {
+  const { options } = context;
+  const { name, jobNo } = context.data.project;
+  const logoName = options.branding?.imageUri;
+  const logoUri = logoName ? await loadImageDataUri(services, logoName, LOGO_ENCODING) : null;
+  const chapters = hasCover(options)
+    ? options.sectionKeys.map((key) => composeSection(key, context))
+    : [composeShortReport(context, logoUri)];
+
+  const printChapter = createChapterPrinter(chapters, options, services, control);
+  const printedChapters: PDFDocument[][] = [];
+  for (const chapter of chapters) printedChapters.push(await printChapter(chapter));
+  const cover = hasCover(options)
+    ? await printCover(context, logoUri, printedChapters, printChapter)
+    : [];
+
+  throwIfCancelled(control);
+  return assemblePdf(
+    [...cover, ...printedChapters.flat()],
+    `${name}: ${getReportTitle(options.sectionKeys)}`,
+    {
+      layout: getPageLayout(options.paper),
+      names: compact([name, jobNo]),
+      dateText: `Issued ${formatDateTime(options.issuedAt)}`,
+    },
+  );
+}

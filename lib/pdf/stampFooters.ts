@@ -1,0 +1,53 @@
+import { grayscale, StandardFonts } from '@cantoo/pdf-lib';
+import type { PDFDocument, PDFFont } from '@cantoo/pdf-lib';
+import { joinDetails } from '@/lib/text/phrases';
+import { getPrintableWidth } from './pageLayout';
+import type { PageLayout } from './printer';
+
+export interface Footer {
+  layout: PageLayout;
+  /** Users' text. One that the built-in font cannot draw is left out. */
+  names: readonly string[];
+  dateText: string;
+}
+
+const FONT_SIZE = 8;
+const COLOR = grayscale(0.33);
+const BASELINE_BELOW_CONTENT = 20;
+const PAGE_NUMBER_WIDTH = 90;
+
+function truncateToWidth(text: string, font: PDFFont, maxWidth: number): string {
+  let width = 0;
+  for (const [index, character] of [...text].entries()) {
+    width += font.widthOfTextAtSize(character, FONT_SIZE);
+    if (width > maxWidth) return `${text.slice(0, index)}…`;
+  }
+  return text;
+}
+
+function composeFooterText({ layout, names, dateText }: Footer, font: PDFFont): string {
+  const characters = new Set(String.fromCodePoint(...font.getCharacterSet()));
+  const drawableNames = names.filter((name) =>
+    [...name].every((character) => characters.has(character)),
+  );
+  const dateWidth = font.widthOfTextAtSize(dateText, FONT_SIZE);
+  const maxWidth = getPrintableWidth(layout) - PAGE_NUMBER_WIDTH - dateWidth;
+  return joinDetails(truncateToWidth(joinDetails(...drawableNames), font, maxWidth), dateText);
+}
+
+/** WebKit has no page counters or running footers, so they are drawn on the finished PDF. */
+export async function stampFooters(pdf: PDFDocument, footer: Footer): Promise<void> {
+  const font = await pdf.embedFont(StandardFonts.Helvetica);
+  const { width, margins } = footer.layout;
+  const footerText = composeFooterText(footer, font);
+  const style = { y: margins.bottom - BASELINE_BELOW_CONTENT, size: FONT_SIZE, color: COLOR };
+  const pages = pdf.getPages();
+
+  pages.forEach((page, index) => {
+    const pageText = `Page ${index + 1} of ${pages.length}`;
+    const pageTextX = width - margins.right - font.widthOfTextAtSize(pageText, FONT_SIZE);
+    page.setFont(font);
+    page.drawText(footerText, { ...style, x: margins.left });
+    page.drawText(pageText, { ...style, x: pageTextX });
+  });
+}

@@ -1,0 +1,30 @@
+import type { PageLayout, PrintEngine } from '@/lib/pdf/printer';
+import { html, trustMarkup } from './html';
+import type { Html } from './html';
+
+const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:";
+
+/** Chromium takes its margins only from `@page`. WebKit takes them from the printer, without it. */
+export function buildPageRule(engine: PrintEngine, { margins }: PageLayout): string {
+  const { top, right, bottom, left } = margins;
+  return engine === 'chromium'
+    ? `@page { margin: ${top}pt ${right}pt ${bottom}pt ${left}pt; }`
+    : '';
+}
+
+export function renderDocument(blocks: readonly Html[], css: string): string {
+  const body = html`<main>${blocks}</main>`;
+  const style = trustMarkup(`<style>${css}</style>`);
+  const definitions = trustMarkup([...new Set(body.definitions)].join(''));
+  return html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}" />
+        ${style}
+      </head>
+      <body>
+        <svg class="definitions">${definitions}</svg>${body}
+      </body>
+    </html>`.markup;
+}
