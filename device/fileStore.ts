@@ -12,8 +12,13 @@ export const fileStore: FileStore = {
     getDirectory().create({ idempotent: true });
     // A write is not atomic, but a move is.
     const temporaryFile = getFile(`${fileName}.partial`);
-    await temporaryFile.write(bytes);
-    await temporaryFile.move(getFile(fileName), { overwrite: true });
+    try {
+      await temporaryFile.write(bytes);
+      await temporaryFile.move(getFile(fileName), { overwrite: true });
+    } catch (error) {
+      if (temporaryFile.exists) temporaryFile.delete();
+      throw error;
+    }
   },
 
   async read(fileName) {

@@ -1,12 +1,31 @@
-import type { Row } from '@/lib/db/tables';
-import { saveBlob } from '../standIns/fileStore';
+import { PHOTO_ENCODING, THUMBNAIL_ENCODING } from '@/lib/photos/importPhotos';
+import type { Photo } from '@/lib/photos/photo';
+import { groupBy } from 'es-toolkit';
+import { saveBlobs } from '../standIns/fileStore';
+import { encodeScaledImage } from '../standIns/imageService';
+import { drawScene } from './scenes/drawScene';
+import { findSceneName } from './sections/photoSamples';
 
-/** Draws and stores the image files that the sample photo rows name. */
-export async function savePhotoFiles(photos: readonly Row<'photos'>[]): Promise<void> {
-  for (const { localUri, thumbnailUri, width, height } of photos) {
-    const canvas = new OffscreenCanvas(width, height);
-    canvas.getContext('2d')?.fillRect(0, 0, width, height);
-    const blob = await canvas.convertToBlob({ type: 'image/jpeg' });
-    await Promise.all([saveBlob(localUri, blob), saveBlob(thumbnailUri, blob)]);
-  }
+async function saveIdenticalPhotos(photos: readonly Photo[]): Promise<void> {
+  const [photo] = photos;
+  if (!photo) return;
+  const canvas = new OffscreenCanvas(photo.width, photo.height);
+  const context = canvas.getContext('2d', { willReadFrequently: true });
+  if (context) drawScene(context, findSceneName(photo));
+  const [fullSize, thumbnail] = await Promise.all([
+    encodeScaledImage(canvas, PHOTO_ENCODING),
+    encodeScaledImage(canvas, THUMBNAIL_ENCODING),
+  ]);
+  await saveBlobs(
+    photos.flatMap(({ localUri, thumbnailUri }): [string, Blob][] => [
+      [localUri, fullSize.blob],
+      [thumbnailUri, thumbnail.blob],
+    ]),
+  );
+}
+
+/** Stores the image files that the sample photo rows name, drawing each distinct picture once. */
+export async function savePhotoFiles(photos: readonly Photo[]): Promise<void> {
+  const groups = groupBy(photos, (photo) => `${findSceneName(photo)} ${photo.width}`);
+  await Promise.all(Object.values(groups).map(saveIdenticalPhotos));
 }

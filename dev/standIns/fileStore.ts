@@ -1,22 +1,22 @@
 import { STORAGE_FULL_TEXT } from '@/lib/errors';
 import type { FileStore } from '@/lib/files/fileStore';
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { createStore, del, get, keys, setMany } from 'idb-keyval';
 import { devOptions } from '../options';
 
 const store = createStore('crimpsheet-files', 'files');
 const objectUrlsByName = new Map<string, string>();
 
 /** Ignores the storage fault, so that sample photos can be seeded while it is on. */
-export function saveBlob(fileName: string, blob: Blob): Promise<void> {
-  objectUrlsByName.delete(fileName);
-  return set(fileName, blob, store);
+export function saveBlobs(entries: [fileName: string, blob: Blob][]): Promise<void> {
+  for (const [fileName] of entries) objectUrlsByName.delete(fileName);
+  return setMany(entries, store);
 }
 
 /** Keeps files in IndexedDB, so that they survive a reload as the database does. */
 export const fileStore: FileStore = {
   async save(fileName, bytes) {
     if (devOptions.isStorageFull) throw new Error(STORAGE_FULL_TEXT);
-    await saveBlob(fileName, new Blob([bytes.slice()]));
+    await saveBlobs([[fileName, new Blob([bytes.slice()])]]);
   },
 
   async read(fileName) {
