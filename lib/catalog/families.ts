@@ -18,6 +18,10 @@ export function listFamilyPath(familyId: string | null, catalog: Catalog): Conne
   return family ? [...listFamilyPath(family.parentId, catalog), family] : [];
 }
 
+export function findRootFamilyId(connector: Connector, catalog: Catalog): string | undefined {
+  return listFamilyPath(connector.familyId, catalog)[0]?.id;
+}
+
 /** Lists the steps of the drill-down that lead to a family, for a breadcrumb. */
 export function listFamilySteps(familyId: string | null, catalog: Catalog): ConnectorFamily[] {
   return listFamilyPath(familyId, catalog).filter((family) => !family.isHeading);
@@ -40,5 +44,5 @@ export function listFamilyContents(familyId: string | null, catalog: Catalog): F
 
 /** A coax cable connector is bought to fit one particular cable, so it is totalled per cable. */
 export function isSizedToCable(connector: Connector, catalog: Catalog): boolean {
-  return !connector.isPanel && listFamilyPath(connector.familyId, catalog)[0]?.id === 'coax';
+  return !connector.isPanel && findRootFamilyId(connector, catalog) === 'coax';
 }

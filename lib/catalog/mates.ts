@@ -31,8 +31,13 @@ const MATING_PART_IDS: Record<string, string> = {
 
 const OPPOSITE_GENDERS: Record<Gender, Gender> = { m: 'f', f: 'm', none: 'none' };
 
+/** Returns the id of a built-in panel connector's cable version. Any other id is unchanged. */
+export function getCableVersionId(connectorId: string): string {
+  return connectorId.replace(/-panel$/, '');
+}
+
 function findMatingPart(connector: Connector, catalog: Catalog): Connector {
-  const matingId = MATING_PART_IDS[connector.id] ?? connector.id.replace(/-panel$/, '');
+  const matingId = MATING_PART_IDS[connector.id] ?? getCableVersionId(connector.id);
   return catalog.connectors.findById(matingId) ?? connector;
 }
 

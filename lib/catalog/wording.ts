@@ -80,12 +80,17 @@ export function describeConstruction({ conductors, shieldCount }: CableSpec): st
   return `${cores} + ${shieldCount === 1 ? 'shield' : formatCount(shieldCount, 'shield')}`;
 }
 
+/** Describes "22 AWG" or "2.5 mm²", or returns null when both are unknown. */
+export function describeGauge({ awg, areaMm2 }: CableSpec): string | null {
+  if (awg !== null) return `${awg} AWG`;
+  return areaMm2 === null ? null : `${formatNumber(areaMm2)} mm²`;
+}
+
 /** Lists the known figures: "4 cores + shield · 24 AWG · OD 6 mm". Empty when none is known. */
 export function describeCableFigures(spec: CableSpec): string {
   return joinDetails(
     describeConstruction(spec),
-    spec.awg !== null && `${spec.awg} AWG`,
-    spec.areaMm2 !== null && `${formatNumber(spec.areaMm2)} mm²`,
+    describeGauge(spec),
     spec.impedanceOhms !== null && `${spec.impedanceOhms} Ω`,
     spec.outerDiameter !== null && `OD ${formatLength(spec.outerDiameter, 'mm')}`,
     spec.isPlenum && 'Plenum',

@@ -11,6 +11,7 @@ export type CableFigures = Partial<Omit<CableDefinition, 'id' | 'name' | 'outerD
 export interface CableTypeDefinition {
   id: string;
   name: string;
+  labelPrefix: string;
   aliases: string[];
   cables: CableDefinition[];
 }

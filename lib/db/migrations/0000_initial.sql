@@ -118,7 +118,8 @@ CREATE TABLE `cable_types` (
 	`name` text NOT NULL,
 	`aliases` text NOT NULL,
 	`sortOrder` integer NOT NULL,
-	`builtIn` integer NOT NULL
+	`builtIn` integer NOT NULL,
+	`labelPrefix` text
 );
 --> statement-breakpoint
 CREATE TABLE `connector_families` (

@@ -12,7 +12,11 @@ const defineEntryColumns = () => ({
   builtIn: defineFlag(),
 });
 
-export const cableTypes = sqliteTable('cable_types', defineEntryColumns());
+export const cableTypes = sqliteTable('cable_types', {
+  ...defineEntryColumns(),
+  /** Starts a proposed label, unless the project's standards give another prefix. */
+  labelPrefix: text(),
+});
 
 export const cableSpecs = sqliteTable('cable_specs', {
   ...defineEntryColumns(),

@@ -16,6 +16,7 @@ const DMX_TWO_PAIR: CableFigures = { ...SHIELDED_FOUR_CORE, impedanceOhms: 120 }
 const MICROPHONE: CableTypeDefinition = {
   id: 'microphone',
   name: 'Microphone',
+  labelPrefix: 'MIC',
   aliases: ['mic', 'mike'],
   cables: [
     defineGeneric('microphone-24', '2-core + shield, 24 AWG', { ...SHIELDED_PAIR, awg: 24 }),
@@ -41,6 +42,7 @@ const MICROPHONE: CableTypeDefinition = {
 const LINE: CableTypeDefinition = {
   id: 'line',
   name: 'Line',
+  labelPrefix: 'LINE',
   aliases: ['line level', 'audio', 'install pair'],
   cables: [
     ...[24, 22, 20, 18]
@@ -73,6 +75,7 @@ const LINE: CableTypeDefinition = {
 const INSTRUMENT: CableTypeDefinition = {
   id: 'instrument',
   name: 'Instrument',
+  labelPrefix: 'INST',
   aliases: ['guitar', 'inst'],
   cables: [
     defineGeneric('instrument-1-core', '1-core + shield', SHIELDED_CORE),
@@ -84,6 +87,7 @@ const INSTRUMENT: CableTypeDefinition = {
 const MULTIPAIR: CableTypeDefinition = {
   id: 'multipair',
   name: 'Multipair',
+  labelPrefix: 'MULTI',
   aliases: ['multicore', 'snake'],
   cables: [
     ...[2, 4, 8, 12, 16, 24].map((pairCount) =>
@@ -101,6 +105,7 @@ const MULTIPAIR: CableTypeDefinition = {
 const AES3: CableTypeDefinition = {
   id: 'aes3',
   name: 'AES3',
+  labelPrefix: 'AES',
   aliases: ['AES', 'AES/EBU', 'digital audio'],
   cables: [
     ...addPlenumVersion(defineGeneric('aes3-pair', '110 Ω pair', AES3_PAIR)),
@@ -111,6 +116,7 @@ const AES3: CableTypeDefinition = {
 const DMX: CableTypeDefinition = {
   id: 'dmx',
   name: 'DMX',
+  labelPrefix: 'DMX',
   aliases: ['DMX512', 'lighting', 'RS-485'],
   cables: [
     ...addPlenumVersion(defineGeneric('dmx-one-pair', '120 Ω, one pair', DMX_PAIR)),

@@ -8,6 +8,7 @@ const COAX_50: CableFigures = { ...SHIELDED_CORE, impedanceOhms: 50 };
 const VIDEO_COAX: CableTypeDefinition = {
   id: 'video-coax',
   name: 'Video coax',
+  labelPrefix: 'VID',
   aliases: ['video', 'SDI', '75 Ω coax'],
   cables: [
     ...[
@@ -46,6 +47,7 @@ const VIDEO_COAX: CableTypeDefinition = {
 const RF_COAX: CableTypeDefinition = {
   id: 'rf-coax',
   name: 'RF coax',
+  labelPrefix: 'RF',
   aliases: ['RF', 'antenna', 'aerial', '50 Ω coax'],
   cables: [
     defineGeneric('rg-58', 'RG-58', COAX_50),

@@ -19,6 +19,7 @@ function getPassiveLeadFigures(maxMetres: number, aliases: string[]): CableFigur
 const CATEGORY: CableTypeDefinition = {
   id: 'category',
   name: 'Category',
+  labelPrefix: 'NET',
   aliases: ['network', 'Ethernet', 'data', 'LAN', 'Dante', 'HDBaseT'],
   cables: [
     ...['Cat5e', 'Cat6', 'Cat6A'].flatMap((name) => {
@@ -62,6 +63,7 @@ const CATEGORY: CableTypeDefinition = {
 const FIBRE: CableTypeDefinition = {
   id: 'fibre',
   name: 'Fibre',
+  labelPrefix: 'FIB',
   aliases: ['fiber', 'optical'],
   cables: [
     ...['OS2', 'OM3', 'OM4']
@@ -86,6 +88,7 @@ const FIBRE: CableTypeDefinition = {
 const CONTROL: CableTypeDefinition = {
   id: 'control',
   name: 'Control and DC',
+  labelPrefix: 'CTL',
   aliases: ['control', 'DC', 'RS-232', 'serial', 'GPIO'],
   cables: [
     ...[
@@ -109,6 +112,7 @@ const CONTROL: CableTypeDefinition = {
 const DISPLAY: CableTypeDefinition = {
   id: 'display',
   name: 'Display',
+  labelPrefix: 'DISP',
   aliases: ['monitor', 'bought leads'],
   cables: [
     defineGeneric('hdmi-passive', 'HDMI passive', getPassiveLeadFigures(7.5, ['HDMI'])),
@@ -123,6 +127,7 @@ const DISPLAY: CableTypeDefinition = {
 const USB: CableTypeDefinition = {
   id: 'usb',
   name: 'USB',
+  labelPrefix: 'USB',
   aliases: ['bought leads'],
   cables: [
     defineGeneric('usb-2', 'USB 2', getPassiveLeadFigures(5, ['USB 2.0'])),

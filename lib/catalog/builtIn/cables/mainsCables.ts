@@ -6,6 +6,7 @@ const THREE_CORE: CableFigures = { conductors: 3, shieldCount: 0 };
 export const MAINS_CABLE_TYPE: CableTypeDefinition = {
   id: 'mains',
   name: 'Mains and earth',
+  labelPrefix: 'PWR',
   aliases: ['mains', 'power', 'AC', 'flex'],
   cables: [
     ...['SJT', 'SJOOW'].flatMap((jacket) =>

@@ -19,6 +19,7 @@ const METRIC_SIZES = [
 export const SPEAKER_CABLE_TYPE: CableTypeDefinition = {
   id: 'speaker',
   name: 'Speaker',
+  labelPrefix: 'SPK',
   aliases: ['loudspeaker', 'spk', '70 V', '100 V'],
   cables: [
     ...AWG_SIZES.map((size) =>
