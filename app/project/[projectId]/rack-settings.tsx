@@ -1,0 +1,1 @@
+export { RackSettingsEditor as default } from '@/components/rack/RackSettingsEditor';
