@@ -1,13 +1,18 @@
+import { attempt } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Dimensions, Platform } from 'react-native';
+import { STORAGE_FULL_TEXT } from '@/lib/errors';
 import { EXPORT_FORMATS } from '@/lib/files/fileExporter';
 import type { AppendChunk, ExportFile, FileExporter, SaveOutcome } from '@/lib/files/fileExporter';
 import { assertDiskSpace } from './diskSpace';
 
 const COPY_CHUNK_BYTES = 1024 * 1024;
+
+/** Android's message for ENOSPC. */
+const NO_SPACE_TEXT = 'No space left on device';
 
 const getExportDirectory = (): Directory => new Directory(Paths.cache, 'exports');
 
@@ -20,14 +25,12 @@ async function streamIntoFile(
   file: File,
   writeContent: (appendChunk: AppendChunk) => Promise<void>,
 ): Promise<void> {
-  const handle = file.open(FileMode.WriteOnly);
   try {
-    await writeContent(async (chunk) => {
-      assertDiskSpace(chunk.length);
-      await handle.writeBytes(chunk);
-    }).finally(() => handle.close());
+    const handle = file.open(FileMode.WriteOnly);
+    await writeContent((chunk) => handle.writeBytes(chunk)).finally(() => handle.close());
   } catch (error) {
-    file.delete();
+    // A failed delete must not hide the cause.
+    attempt(() => file.delete());
     throw error;
   }
 }
@@ -63,6 +66,8 @@ async function saveToPickedDirectory({ uri, fileName, format }: ExportFile): Pro
     return 'saved';
   } catch (error) {
     if (hasErrorCode(error, 'ERR_PICKER_CANCELLED')) return 'cancelled';
+    // The directory may be on a card or a drive, whose free space cannot be checked beforehand.
+    if (String(error).includes(NO_SPACE_TEXT)) throw new Error(STORAGE_FULL_TEXT, { cause: error });
     throw error;
   }
 }
@@ -74,7 +79,12 @@ export const fileExporter: FileExporter = {
     // Its own directory, because another app may still be reading an export of the same name.
     const file = new File(getExportDirectory(), randomUUID(), fileName);
     file.create({ intermediates: true });
-    await streamIntoFile(file, writeContent);
+    await streamIntoFile(file, (appendChunk) =>
+      writeContent(async (chunk) => {
+        assertDiskSpace(chunk.length);
+        await appendChunk(chunk);
+      }),
+    );
     return { uri: file.uri, fileName, format };
   },
 

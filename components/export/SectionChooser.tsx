@@ -51,7 +51,9 @@ export function SectionChooser(): ReactElement {
               role="checkbox"
               aria-checked={isChosen}
               onPress={() =>
-                updateSettings({ excludedSections: xor(settings.excludedSections, [key]) })
+                updateSettings((stored) => ({
+                  excludedSections: xor(stored.excludedSections, [key]),
+                }))
               }
             >
               <HStack gap="md">

@@ -2,11 +2,11 @@ import { useProject, useProjectRows } from '@/hooks/useProject';
 import { useSettings } from '@/hooks/useSettings';
 import { useWrite } from '@/hooks/useWrite';
 import { createExportSettings, updateExportSettings } from '@/lib/report/exportSettings';
-import type { ExportSettings } from '@/lib/report/exportSettings';
+import type { ExportSettings, ExportSettingsPatch } from '@/lib/report/exportSettings';
 
 interface ExportSettingsState {
   settings: ExportSettings;
-  updateSettings(patch: Partial<ExportSettings>): void;
+  updateSettings(patch: ExportSettingsPatch): void;
 }
 
 /** The open project's remembered export choices. */
@@ -19,6 +19,6 @@ export function useExportSettings(): ExportSettingsState {
   return {
     settings,
     updateSettings: (patch) =>
-      write((transaction) => updateExportSettings(transaction, settings, patch)),
+      write((transaction) => updateExportSettings(transaction, project.id, patch)),
   };
 }

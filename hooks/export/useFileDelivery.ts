@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useOverlays } from '@/hooks/useOverlays';
 import { useServices } from '@/hooks/useServices';
 import { describeError } from '@/lib/errors';
-import type { ExportFile } from '@/lib/files/fileExporter';
+import type { ExportFile, ExportFormat } from '@/lib/files/fileExporter';
 
 export const DESTINATIONS = {
   preview: { label: 'Preview', icon: Eye, failureMessage: 'The preview could not be opened.' },
@@ -17,6 +17,10 @@ export const DESTINATIONS = {
 };
 
 export type Destination = keyof typeof DESTINATIONS;
+
+export function listDestinations(format: ExportFormat): Destination[] {
+  return format === 'pdf' ? ['preview', 'share', 'save'] : ['share', 'save'];
+}
 
 interface FileDelivery {
   deliverFile(file: ExportFile, destination: Destination): Promise<void>;
@@ -54,9 +58,7 @@ export function useFileDelivery(onDelivered?: () => void): FileDelivery {
   }
 
   function offerFile(file: ExportFile): void {
-    const destinations: Destination[] =
-      file.format === 'pdf' ? ['preview', 'share', 'save'] : ['share', 'save'];
-    const items = destinations.map((destination) => ({
+    const items = listDestinations(file.format).map((destination) => ({
       ...DESTINATIONS[destination],
       onPress: () => deliverFile(file, destination),
     }));

@@ -11,9 +11,6 @@ export interface ImageSource {
 /** Keeps a report with 100 detailed photos small enough to email. */
 export const PHOTO_ENCODING: EncodeOptions = { maxSize: 1000, format: 'jpeg', quality: 0.55 };
 
-/** PNG keeps a logo's transparency and sharp edges. */
-export const LOGO_ENCODING: EncodeOptions = { maxSize: 800, format: 'png', quality: 1 };
-
 /** Neither engine loads `file://` images. Returns null for a file that is missing or damaged. */
 export async function loadImageDataUri(
   { files, images }: ImageSource,

@@ -1,6 +1,7 @@
 // The entry to the renderers and the PDF library. The app loads it with `import()` on first use.
 import type { PDFDocument } from '@cantoo/pdf-lib';
 import { compact, sumBy } from 'es-toolkit';
+import { LOGO_ENCODING } from '@/lib/branding/branding';
 import { flattenBlocks } from '@/lib/report/blocks';
 import {
   collectCss,
@@ -20,7 +21,7 @@ import { formatDateTime } from '@/lib/text/dates';
 import { assemblePdf, countPages, parsePdf } from './assemblePdf';
 import { getPageLayout } from './pageLayout';
 import type { Printer } from './printer';
-import { loadImageDataUri, LOGO_ENCODING, PHOTO_ENCODING } from './printImages';
+import { loadImageDataUri, PHOTO_ENCODING } from './printImages';
 import type { ImageSource } from './printImages';
 import { printInParts } from './printInParts';
 

@@ -9,6 +9,12 @@ import type { SectionKey } from './sectionRegistry';
 
 export type ExportSettings = Row<'exportSettings'>;
 
+/** A function receives the stored choices, which may be newer than those on screen. */
+export type ExportSettingsPatch =
+  Partial<ExportSettings> | ((stored: ExportSettings) => Partial<ExportSettings>);
+
+export const PRESET_ID_COLUMNS = { to: 'toPresetId', from: 'fromPresetId' } as const;
+
 interface SectionPreset {
   name: string;
   sectionKeys: readonly SectionKey[];
@@ -36,11 +42,16 @@ export function createExportSettings(projectId: string, paper: Paper): ExportSet
 
 export async function updateExportSettings(
   transaction: Transaction,
-  defaults: ExportSettings,
-  patch: Partial<ExportSettings>,
+  projectId: string,
+  patch: ExportSettingsPatch,
 ): Promise<void> {
-  const [stored = defaults] = await transaction.listRows('exportSettings', { id: defaults.id });
-  await transaction.saveRows('exportSettings', [{ ...stored, ...patch }]);
+  const [{ defaultPaper } = DEFAULT_SETTINGS] = await transaction.listRows('settings');
+  const [stored = createExportSettings(projectId, defaultPaper)] = await transaction.listRows(
+    'exportSettings',
+    { projectId },
+  );
+  const changes = typeof patch === 'function' ? patch(stored) : patch;
+  await transaction.saveRows('exportSettings', [{ ...stored, ...changes }]);
 }
 
 export function listChosenSectionKeys(data: ProjectData): SectionKey[] {
