@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { ExportHubCard } from '@/components/export/ExportHubCard';
 import { Grid } from '@/components/ui/Grid';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScrollScreen } from '@/components/ui/screen/ScrollScreen';
@@ -34,6 +35,7 @@ export function HubScreen(): ReactElement {
           <SectionTile key={section.path} {...section} />
         ))}
       </Grid>
+      <ExportHubCard />
     </ScrollScreen>
   );
 }
