@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '@/hooks/useCatalog';
 import { getEndDrawing } from '@/lib/art';
 import type { CableEnd } from '@/lib/cables/cable';
+import { describeEnd } from '@/lib/cables/wording';
 import { CableHalf } from './CableHalf';
 
 interface CableDrawingProps {
@@ -16,7 +17,7 @@ export function CableDrawing({ cable, height = 34 }: CableDrawingProps): ReactEl
   const catalog = useCatalog();
   const renderHalf = (letter: 'A' | 'B', end: CableEnd): ReactElement => (
     <CableHalf
-      accessibleName={`End ${letter}`}
+      accessibleName={`End ${letter}: ${describeEnd(end, catalog)}`}
       drawing={getEndDrawing(end, catalog)}
       isMirrored={letter === 'B'}
       jacketColour={cable.jacketColour}

@@ -27,7 +27,12 @@ const DrawingView = memo(function DrawingView({
   return (
     <View
       aria-hidden
-      style={{ width, maxWidth: '100%', height: (width * drawing.height) / drawing.width }}
+      style={{
+        width,
+        maxWidth: '100%',
+        flexShrink: 1,
+        height: (width * drawing.height) / drawing.width,
+      }}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${drawing.width} ${drawing.height}`}>
         <InkPaths drawing={drawing} color={ink} />

@@ -58,6 +58,7 @@ const useStyles = createStylesHook((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'flex-start',
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,
     paddingVertical: 10,
     borderWidth: 2,
@@ -65,5 +66,5 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: 'transparent',
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  label: { maxWidth: '100%', paddingTop: 6 },
+  label: { maxWidth: '100%', paddingTop: SPACING.xxs },
 }));

@@ -2,6 +2,8 @@ import type { Figure } from './shapes';
 
 /** How one connector is drawn. A connector with one gender ignores `isFemale`. */
 export interface ArtDefinition {
+  /** Selects the gender that is drawn when none is given. */
+  isFemaleByDefault?: boolean;
   /** 96 × 40, with the mating face at the left. */
   drawSide(isFemale: boolean): Figure;
   /** 40 × 40, looking at the mating face. */

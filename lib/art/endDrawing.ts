@@ -29,6 +29,10 @@ function getUnsetDrawing(view: ArtView): Drawing {
   );
 }
 
+function isDrawnFemale({ isFemaleByDefault = false }: ArtDefinition, gender: Gender): boolean {
+  return gender === 'none' ? isFemaleByDefault : gender === 'f';
+}
+
 export function getConnectorDrawing(
   artKey: string,
   gender: Gender,
@@ -38,7 +42,7 @@ export function getConnectorDrawing(
   // A restored backup can hold an own connector with any artKey.
   if (!definition) return getUnsetDrawing(view);
   const drawView = view === 'side' ? definition.drawSide : definition.drawFace;
-  return getDrawing(`${artKey}-${gender}`, view, () => drawView(gender === 'f'));
+  return getDrawing(`${artKey}-${gender}`, view, () => drawView(isDrawnFemale(definition, gender)));
 }
 
 function getFerruleDrawing(conductorCount: number, view: ArtView): Drawing {
@@ -47,7 +51,8 @@ function getFerruleDrawing(conductorCount: number, view: ArtView): Drawing {
   );
 }
 
-function drawFerruledSide(definition: ArtDefinition, isFemale: boolean): Figure {
+function drawFerruledSide(definition: ArtDefinition, gender: Gender): Figure {
+  const isFemale = isDrawnFemale(definition, gender);
   return (
     definition.drawFerruledSide?.(isFemale) ?? [definition.drawSide(isFemale), drawFerruleMark()]
   );
@@ -64,7 +69,7 @@ export function getEndDrawing(end: DrawableEnd, catalog: Catalog, view: ArtView 
   const hasFerrules = end.ferruleAwg !== null || end.ferruleConductors !== null;
   const single = hasFerrules
     ? getDrawing(`ferruled-${artKey}-${end.gender}`, view, () =>
-        drawFerruledSide(definition, end.gender === 'f'),
+        drawFerruledSide(definition, end.gender),
       )
     : getConnectorDrawing(artKey, end.gender);
   return end.connectorCount > 1

@@ -86,6 +86,7 @@ function drawMiniFace(poleCount: number, isFemale: boolean): Figure {
 export const XLR_ART: ArtFamily = {
   ...defineVariants(INSERTS, (insert) => ({
     [`xlr-${insert.poleCount}`]: {
+      isFemaleByDefault: true,
       drawSide: (isFemale) => drawCableSide(insert.poleCount, isFemale),
       drawFace: (isFemale) => [drawCableShellFace(isFemale), drawInsert(insert, isFemale)],
     },

@@ -11,7 +11,7 @@ import {
   traceCircle,
 } from '../shapes';
 import type { Figure } from '../shapes';
-import { mirrorFigure, rotatePoint } from '../transform';
+import { mirrorFigure, rotateFigure, rotatePoint } from '../transform';
 
 /** Returns points on a circle around the face's centre, symmetric about six o'clock. */
 export function layOutArc(count: number, stepDegrees: number, radius: number): Point[] {
@@ -52,4 +52,14 @@ export function drawCentreContact(pinRadius: number, isFemale: boolean): Figure 
 /** Draws contacts of any shape. `paths` is the male layout, which the female mirrors. */
 export function drawBlades(paths: readonly string[], isFemale: boolean): Figure {
   return isFemale ? mirrorFigure(drawDetail(...paths), FACE_WIDTH) : drawSolid(...paths);
+}
+
+/** The three blades of a locking mains connector. The earth blade has a hook. */
+export function drawCurvedBlades(isFemale: boolean): Figure {
+  const drawBlade = isFemale ? drawDetail : drawSolid;
+  const outerArc = 'M15 11.34a10 10 0 0 1 10 0';
+  const blade = drawBlade(`${outerArc}l-1.4 2.42a7.2 7.2 0 0 0-7.2 0z`);
+  const earthBlade = drawBlade(`${outerArc}l-3 5.2-2.2-1.3 1.3-2.35a7.2 7.2 0 0 0-4.7 .87z`);
+  const blades = [earthBlade, rotateFigure(blade, 120), rotateFigure(blade, 240)];
+  return isFemale ? mirrorFigure(blades, FACE_WIDTH) : blades;
 }

@@ -22,14 +22,19 @@ const GLYPHS: Record<string, string> = {
   C: 'M3.9 1C2.8-.8 0-.2 0 3C0 6.2 2.8 6.8 3.9 5',
   D: 'M.2 0v6h1C4.9 6 4.9 0 1.2 0z',
   G: 'M3.8 .9C2.6-.8 0-.1 0 3C0 6.8 4 6.9 4 3.3H2.3',
+  H: 'M.1 0v6M3.9 0v6M.1 3h3.8',
   I: 'M2 0v6M.8 0h2.4M.8 6h2.4',
   L: 'M.5 0v6H4',
+  M: 'M0 6V0l2 4 2-4v6',
   N: 'M.1 6V0l3.8 6V0',
   O: 'M2 0C-.8 0-.8 6 2 6C4.8 6 4.8 0 2 0',
   P: 'M.3 6V0h1.9a1.7 1.7 0 0 1 0 3.4H.3',
+  Q: 'M2 0C-.8 0-.8 6 2 6C4.8 6 4.8 0 2 0M2.4 4.4 4 6.4',
   R: 'M.3 6V0h1.9a1.7 1.7 0 0 1 0 3.4H.3M2.2 3.4 3.9 6',
+  S: 'M3.7 .9C2.8-.5 .3-.2 .3 1.5C.3 3.4 3.8 2.4 3.8 4.4C3.8 6.3 1 6.5 .1 5',
   T: 'M0 0h4M2 0v6',
   U: 'M.1 0v4.1a1.9 1.9 0 0 0 3.8 0V0',
+  V: 'M0 0l2 6 2-6',
   '.': 'M1.8 5.7h.4V6h-.4z',
   '-': 'M.8 3.3h2.4',
   '×': 'M.4 2l3.2 3.6M3.6 2 .4 5.6',
@@ -46,4 +51,9 @@ export function drawText(text: string | number, x: number, y = AXIS, height = 8)
   });
   const positioned = moveFigure(scaleFigure(glyphs, height / GLYPH_HEIGHT), x - AXIS, y - AXIS);
   return flattenFigure(positioned).map((shape) => ({ ...shape, textCentre: [x, y] }));
+}
+
+/** Shrinks a round face to make room for `text` below it. */
+export function addCaption(face: Figure, text: string | number): Figure {
+  return [moveFigure(scaleFigure(face, 0.8), 0, -4.5), drawText(text, AXIS, 35.5, 6.5)];
 }

@@ -12,13 +12,21 @@ import type { Figure } from '../shapes';
 import { addReflection, repeatAtRows } from '../transform';
 import { drawWires } from './cable';
 
-/** The flange at x 20 to 24, the body behind it up to x 46, and a wire from each solder tag. */
+/** The flange at x 20 to 24, with its two screws. */
+export function drawFlangeSide(): Figure {
+  return [
+    drawOutline(traceBarrel(20, 24, 18.5, 1)),
+    addReflection([drawSolid('M20 2.6q-2.6 .2-2.6 2.4 0 2.2 2.6 2.4z'), drawOutline('M24 5h5')]),
+  ];
+}
+
+/** The flange, the body behind it up to x 46, and a wire from each solder tag. */
 export function drawPanelSide(bodyRadius: number, wireCount: number): Figure {
   const shownCount = Math.min(wireCount, 4);
   const ys = spaceEvenly(shownCount, (bodyRadius * 1.9) / shownCount);
   return [
-    drawOutline(traceBarrel(20, 24, 18.5, 1), traceBarrel(24, 46, bodyRadius)),
-    addReflection([drawSolid('M20 2.6q-2.6 .2-2.6 2.4 0 2.2 2.6 2.4z'), drawOutline('M24 5h5')]),
+    drawFlangeSide(),
+    drawOutline(traceBarrel(24, 46, bodyRadius)),
     repeatAtRows(drawDetail(traceBarrel(46, 52, 1.5)), ys),
     drawWires(52, ys),
   ];

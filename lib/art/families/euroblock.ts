@@ -1,0 +1,103 @@
+import { defineVariants } from '../definition';
+import type { ArtFamily } from '../definition';
+import { drawWires } from '../parts/cable';
+import { drawText } from '../parts/lettering';
+import { drawHiddenPins } from '../parts/shells';
+import {
+  drawDetail,
+  drawOutline,
+  drawSolid,
+  spaceEvenly,
+  traceBarrel,
+  traceCircle,
+  traceRect,
+} from '../shapes';
+import type { Figure } from '../shapes';
+import { repeatAtRows, scaleFigure, thinStrokes } from '../transform';
+
+const SERIES = [
+  { pitch: '3.5', depth: 18, maxSpacing: 10, poleCounts: [2, 3, 4, 5, 6, 8, 10, 12] },
+  { pitch: '3.81', depth: 18, maxSpacing: 10.5, poleCounts: [2, 3, 4, 5, 6, 8, 10, 12] },
+  { pitch: '5.0', depth: 23, maxSpacing: 12, poleCounts: [2, 3, 4, 5, 6, 8] },
+  { pitch: '5.08', depth: 23, maxSpacing: 12, poleCounts: [2, 3, 4, 5, 6, 8] },
+  { pitch: '7.62', depth: 28, maxSpacing: 16, poleCounts: [2, 4, 8] },
+];
+
+type Block = (typeof SERIES)[number] & { poleCount: number };
+
+const BODY_LEFT = 18;
+/** More screws than this cannot be counted at a glance. */
+const MAX_UNMARKED_POLES = 4;
+
+function getSpacing({ maxSpacing, poleCount }: Block): number {
+  return Math.min(maxSpacing, 36 / poleCount);
+}
+
+function thinIfCrowded(figure: Figure, { poleCount }: Block): Figure {
+  return poleCount > MAX_UNMARKED_POLES ? thinStrokes(figure) : figure;
+}
+
+function drawScrew(x: number, spacing: number): Figure {
+  if (spacing < 4) return drawSolid(traceCircle(x, 20, 0.9));
+  return scaleFigure(
+    drawDetail(traceCircle(x, 20, 3.6), `M${x - 2.4} 22.4l4.8-4.8`),
+    spacing / 10.5,
+    x,
+  );
+}
+
+function drawSide(block: Block, isFemale: boolean, hasFerrules: boolean): Figure {
+  const { poleCount, depth } = block;
+  const spacing = getSpacing(block);
+  const ys = spaceEvenly(poleCount, spacing);
+  const radius = (poleCount * spacing) / 2 + 1;
+  const right = BODY_LEFT + depth;
+  const nose = isFemale
+    ? thinIfCrowded(repeatAtRows(drawOutline(traceBarrel(6, BODY_LEFT, spacing * 0.34)), ys), block)
+    : [
+        drawOutline(traceBarrel(4, BODY_LEFT, radius, 1)),
+        drawHiddenPins(7.5, BODY_LEFT, poleCount, spacing),
+      ];
+  const wireLeft = hasFerrules ? right + 8 : right;
+  return [
+    nose,
+    drawOutline(traceBarrel(BODY_LEFT, right, radius, 1)),
+    thinIfCrowded(repeatAtRows(drawScrew(BODY_LEFT + depth / 2, spacing), ys), block),
+    hasFerrules
+      ? repeatAtRows(drawSolid(traceBarrel(right, wireLeft, spacing * 0.27, 0.6)), ys)
+      : [],
+    drawWires(wireLeft, ys),
+    poleCount > MAX_UNMARKED_POLES ? drawText(`${poleCount}P`, 78, 6.5, 7) : [],
+  ];
+}
+
+function drawFace(block: Block, isFemale: boolean): Figure {
+  const spacing = getSpacing(block);
+  const width = spacing * block.poleCount;
+  const height = block.depth * 0.5 + 6;
+  const [left, top, bottom] = [20 - width / 2, 15 - height / 2, 15 + height / 2];
+  const scallop = `q${-spacing / 2} ${spacing * 0.6} ${-spacing} 0`;
+  const contactWidth = spacing * (isFemale ? 0.42 : 0.32);
+  const contacts = spaceEvenly(block.poleCount, spacing).map((x) =>
+    traceRect(x - contactWidth / 2, 12, contactWidth, 5.5),
+  );
+  return [
+    drawOutline(
+      `M${left - 1} ${top}h${width + 2}V${bottom - 2}h-1${scallop.repeat(block.poleCount)}h-1z`,
+    ),
+    isFemale ? thinIfCrowded(drawDetail(...contacts), block) : drawSolid(...contacts),
+    drawText(block.pitch, 20, 34.5, 7),
+  ];
+}
+
+export const EUROBLOCK_ART: ArtFamily = defineVariants(
+  SERIES.flatMap((series) => series.poleCounts.map((poleCount) => ({ ...series, poleCount }))),
+  (block) => ({
+    [`euroblock-${block.pitch}-${block.poleCount}`]: {
+      isFemaleByDefault: true,
+      drawSide: (isFemale) => drawSide(block, isFemale, false),
+      drawFerruledSide: (isFemale) => drawSide(block, isFemale, true),
+      drawFace: (isFemale) => drawFace(block, isFemale),
+    },
+  }),
+);
