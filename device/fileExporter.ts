@@ -8,6 +8,7 @@ import { STORAGE_FULL_TEXT } from '@/lib/errors';
 import { EXPORT_FORMATS } from '@/lib/files/fileExporter';
 import type { AppendChunk, ExportFile, FileExporter, SaveOutcome } from '@/lib/files/fileExporter';
 import { assertDiskSpace } from './diskSpace';
+import { hasErrorCode } from './errorCodes';
 
 const COPY_CHUNK_BYTES = 1024 * 1024;
 
@@ -15,10 +16,6 @@ const COPY_CHUNK_BYTES = 1024 * 1024;
 const NO_SPACE_TEXT = 'No space left on device';
 
 const getExportDirectory = (): Directory => new Directory(Paths.cache, 'exports');
-
-function hasErrorCode(error: unknown, code: string): boolean {
-  return error instanceof Error && 'code' in error && error.code === code;
-}
 
 /** Deletes `file` if the write fails, so that no truncated file is left behind. */
 async function streamIntoFile(

@@ -43,6 +43,8 @@ h3 { font-size: 14px; line-height: 18px; }
 .ticks i { display: block; width: 14px; height: 14px; margin: auto; border: 1px solid #111; }
 .ticks svg { fill: none; stroke: #111; stroke-width: 2; }
 
+.ruler { width: 100%; font-size: 9px; fill: #111; text-rendering: geometricPrecision; }
+
 .photo-row { display: grid; gap: 12px; padding: 6px 0; break-inside: avoid; }
 .photo { position: relative; aspect-ratio: 3 / 2; background: #f3f3f3; }
 .photo > * { position: absolute; width: 100%; height: 100%; object-fit: contain; }
