@@ -28,6 +28,14 @@ export type CableDesign = Omit<
   'id' | 'projectId' | 'endAId' | 'endBId' | 'sortOrder' | keyof typeof NO_BENCH_PROGRESS
 >;
 
+export const NO_HEATSHRINK: Heatshrink = {
+  hsEnabled: false,
+  hsLength: null,
+  hsUnit: 'in',
+  hsSize: null,
+  hsColour: null,
+};
+
 /** A connector end with nothing chosen yet. Spread it, then set the fields that apply. */
 export const BLANK_END: CableEnd = {
   kind: 'connector',
@@ -36,12 +44,18 @@ export const BLANK_END: CableEnd = {
   connectorCount: 1,
   ferruleAwg: null,
   ferruleConductors: null,
-  hsEnabled: false,
-  hsLength: null,
-  hsUnit: 'in',
-  hsSize: null,
-  hsColour: null,
+  ...NO_HEATSHRINK,
 };
+
+const END_FIELDS = Object.keys(BLANK_END) as (keyof CableEnd)[];
+
+/** Ignores the details of heatshrink that is switched off at both ends. */
+export function areEndsEqual(first: CableEnd, second: CableEnd): boolean {
+  const hasHeatshrink = first.hsEnabled || second.hsEnabled;
+  return END_FIELDS.every(
+    (field) => first[field] === second[field] || (!hasHeatshrink && field in NO_HEATSHRINK),
+  );
+}
 
 /** The values of a design's optional fields. */
 export const DESIGN_DEFAULTS = {

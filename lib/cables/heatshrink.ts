@@ -75,3 +75,13 @@ export function findHeatshrinkSize(text: string | null): HeatshrinkSize | undefi
 export function normalizeHeatshrinkSize(text: string): string {
   return findHeatshrinkSize(text)?.name ?? text.trim();
 }
+
+const USUAL_SHORT_NAMES: Record<SmallUnit, string[]> = {
+  in: ['1/8', '3/16', '1/4', '3/8', '1/2', '3/4'],
+  mm: ['3/1', '6/2', '9/3', '12/4', '18/6'],
+};
+
+/** Returns the sizes that fit over most audio-visual cables. */
+export function listUsualSizes(unit: SmallUnit): HeatshrinkSize[] {
+  return HEATSHRINK_SIZES.filter(({ shortName }) => USUAL_SHORT_NAMES[unit].includes(shortName));
+}

@@ -1,7 +1,7 @@
 // A scheme is a project's first label, with the word PREFIX where a cable type's prefix goes.
 import { escapeRegExp } from 'es-toolkit';
 import type { RowSets } from '@/lib/db/tables';
-import { parseNumberedName } from '@/lib/text/numberedName';
+import { formatNumberedName, parseNumberedName } from '@/lib/text/numberedName';
 
 const PREFIX_TOKEN = /PREFIX/i;
 
@@ -13,6 +13,13 @@ export function getLabelScheme({ standards }: RowSets<'standards'>): string {
 
 export function buildFirstLabel(scheme: string, prefix: string): string {
   return scheme.split(PREFIX_TOKEN).join(prefix);
+}
+
+/** Formats "MIC-01, MIC-02…". */
+export function describeLabelSeries(scheme: string, prefix: string): string {
+  const firstLabel = buildFirstLabel(scheme, prefix);
+  const name = parseNumberedName(firstLabel);
+  return name ? `${firstLabel}, ${formatNumberedName(name, name.number + 1)}…` : firstLabel;
 }
 
 function toPattern(schemePart: string): string {

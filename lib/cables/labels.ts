@@ -37,13 +37,22 @@ function getLabelRange(cable: LabelledCable): LabelRange {
   return { seriesKey: toSeriesKey(name), first: name.number, last };
 }
 
+// An unchanged cable keeps its identity, so each write parses only the labels that it changed.
+const rangesByCable = new WeakMap<LabelledCable, LabelRange>();
+
+function getCachedLabelRange(cable: LabelledCable): LabelRange {
+  const range = rangesByCable.get(cable) ?? getLabelRange(cable);
+  rangesByCable.set(cable, range);
+  return range;
+}
+
 /** Returns each series' ranges in ascending order. */
 function groupRanges<Item extends LabelledCable>(
   cables: readonly Item[],
 ): Map<string, (NumberRange & { cable: Item })[]> {
   const rangesBySeries = new Map<string, (NumberRange & { cable: Item })[]>();
   for (const cable of cables) {
-    const { seriesKey, first, last } = getLabelRange(cable);
+    const { seriesKey, first, last } = getCachedLabelRange(cable);
     const ranges = rangesBySeries.get(seriesKey) ?? [];
     ranges.push({ first, last, cable });
     rangesBySeries.set(seriesKey, ranges);

@@ -34,6 +34,16 @@ function requireFields<Values extends object>(
   }
 }
 
+export function requireFerruleFields(
+  end: Pick<CableEnd, 'ferruleAwg' | 'ferruleConductors'>,
+  context: z.RefinementCtx,
+): void {
+  requireFields(end, context, {
+    ferruleAwg: 'Set the ferrule’s AWG.',
+    ferruleConductors: 'Set the number of conductors.',
+  });
+}
+
 const MISSING_CONNECTOR_MESSAGE = 'Choose a connector or a ferrule.';
 
 export const heatshrinkRules = z
@@ -67,10 +77,7 @@ export const cableEndRules = heatshrinkRules
       requireFields(end, context, { connectorId: MISSING_CONNECTOR_MESSAGE });
     }
     if (end.kind === 'ferrule' || end.ferruleAwg !== null || end.ferruleConductors !== null) {
-      requireFields(end, context, {
-        ferruleAwg: 'Set the ferrule’s AWG.',
-        ferruleConductors: 'Set the number of conductors.',
-      });
+      requireFerruleFields(end, context);
     }
   });
 

@@ -1,5 +1,6 @@
 // The words for a cable, shared by the screens, the report and the CSV schedule.
 import type { Catalog } from '@/lib/catalog/catalog';
+import { FERRULE_SIZES } from '@/lib/catalog/gauge';
 import { describeConnector } from '@/lib/catalog/wording';
 import { findRoomName } from '@/lib/rooms/rooms';
 import type { Room } from '@/lib/rooms/rooms';
@@ -7,26 +8,13 @@ import { formatCount } from '@/lib/text/phrases';
 import { formatLength } from '@/lib/units/length';
 import type { ProjectUnit } from '@/lib/units/length';
 import type { Cable, CableEnd, Heatshrink } from './cable';
+import { findColourWord } from './colours';
 
 export const ESTIMATED_TEXT = 'Estimated: measure first';
 
-/** The cross-section in mm² that a ferrule is sold under. Other gauges have no agreed one. */
-const FERRULE_AREA_BY_AWG: Record<number, number> = {
-  10: 6,
-  12: 4,
-  14: 2.5,
-  16: 1.5,
-  17: 1,
-  18: 0.75,
-  20: 0.5,
-  22: 0.34,
-  24: 0.25,
-  26: 0.14,
-};
-
 /** Formats "22 AWG / 0.34 mm²", or "28 AWG" for a gauge with no metric ferrule size. */
 export function describeFerruleSize(awg: number): string {
-  const area = FERRULE_AREA_BY_AWG[awg];
+  const area = FERRULE_SIZES.find((size) => size.awg === awg)?.areaMm2;
   return area ? `${awg} AWG / ${area} mm²` : `${awg} AWG`;
 }
 
@@ -70,9 +58,7 @@ export function describeColours({
   collar,
 }: Pick<Cable, 'jacketColour' | 'collar'>): string {
   const jacket = `${jacketColour} jacket`;
-  return collar
-    ? `${jacket}, ${collar.replace(/^[A-Z][a-z/]+$/, (word) => word.toLowerCase())} collar`
-    : jacket;
+  return collar ? `${jacket}, ${findColourWord(collar)?.toLowerCase() ?? collar} collar` : jacket;
 }
 
 /** Formats "Stage left to Rack", "Rack" within one room, "From Rack", "To Rack" or "". */

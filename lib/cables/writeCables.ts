@@ -1,13 +1,7 @@
 import type { Transaction } from '@/lib/db/repository';
-import { BLANK_END } from './cable';
-import type { Cable, CableDesign, CableEnd } from './cable';
+import { areEndsEqual } from './cable';
+import type { Cable, CableDesign } from './cable';
 import { createCable, joinCableRows, splitCableRows } from './cableRows';
-
-const END_FIELDS = Object.keys(BLANK_END) as (keyof CableEnd)[];
-
-export function areEndsEqual(first: CableEnd, second: CableEnd): boolean {
-  return END_FIELDS.every((field) => first[field] === second[field]);
-}
 
 /** Applies `patch`, keeps each bench count within the quantity and flags a change after cutting. */
 function reviseCable(stored: Cable, patch: Partial<CableDesign>): Cable {

@@ -1,6 +1,7 @@
 // The Hub and Export read this, so it must not import a renderer.
 import { sumBy } from 'es-toolkit';
 import type { ProjectData } from '@/lib/db/tables';
+import { countStandards } from '@/lib/standards/standards';
 import { formatCount } from '@/lib/text/phrases';
 
 interface SectionEntry {
@@ -52,7 +53,7 @@ export const REPORT_SECTIONS = {
   standards: {
     title: 'Standards',
     countNoun: 'rule',
-    getCount: (data) => data.standards.length + data.cableTypeStandards.length,
+    getCount: countStandards,
   },
   photos: { title: 'Photos', countNoun: 'photo', getCount: (data) => data.photos.length },
 } satisfies Record<string, SectionEntry>;

@@ -1,0 +1,1 @@
+export { EndPickerScreen as default } from '@/components/endPicker/EndPickerScreen';

@@ -1,0 +1,83 @@
+import { useImperativeHandle } from 'react';
+import type { ReactElement, Ref } from 'react';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { Button } from '@/components/ui/Button';
+import { useCableForm } from '@/hooks/cables/useCableForm';
+import type { CableSource } from '@/hooks/cables/useCableForm';
+import type { FormController } from '@/hooks/forms/useRecordForm';
+import { useOverlays } from '@/hooks/useOverlays';
+import { useProject } from '@/hooks/useProject';
+import type { Cable } from '@/lib/cables/cable';
+import { toNextValues } from '@/lib/cables/cableValues';
+import { formatLabel } from '@/lib/cables/labels';
+import { BuildChecks } from './BuildChecks';
+import { CableMenuButton } from './CableMenuButton';
+import { CablePreview } from './CablePreview';
+import { CableSpecFields } from './CableSpecFields';
+import { ColourFields } from './ColourFields';
+import { CutFields } from './CutFields';
+import { EndFields } from './EndFields';
+import { LabelField } from './LabelField';
+import { LeadShortcuts } from './LeadShortcuts';
+import { OptionalFields } from './OptionalFields';
+
+interface CableFormScreenProps {
+  source: CableSource;
+  onClose(): void;
+  onSaved(cableId: string): void;
+  onDuplicate(original: Cable): void;
+  ref?: Ref<Pick<FormController, 'requestLeave'>>;
+}
+
+export function CableFormScreen({
+  source,
+  onClose,
+  onSaved,
+  onDuplicate,
+  ref,
+}: CableFormScreenProps): ReactElement {
+  const project = useProject();
+  const { showToast } = useOverlays();
+  const form = useCableForm(source, onSaved);
+  const storedCable = source.mode === 'edit' ? source.cable : undefined;
+
+  useImperativeHandle(ref, () => ({ requestLeave: form.requestLeave }));
+
+  function saveAndContinue(): Promise<void> {
+    return form.submitAndContinue((savedCable) => {
+      showToast({ message: `Saved ${formatLabel(savedCable)}` });
+      return toNextValues(form.getValues(), savedCable.label);
+    });
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={storedCable ? 'Edit cable' : 'New cable'}
+      subtitle={source.mode === 'copy' ? `Copy of ${formatLabel(source.cable)}` : project.name}
+      onClose={onClose}
+      actions={<CableMenuButton form={form} storedCable={storedCable} onDeleted={onClose} />}
+      secondaryAction={
+        storedCable ? (
+          <Button
+            label="Duplicate"
+            variant="secondary"
+            onPress={() => form.requestLeave(() => onDuplicate(storedCable))}
+          />
+        ) : (
+          <Button label="Save and next" variant="secondary" onPress={saveAndContinue} />
+        )
+      }
+    >
+      <CablePreview form={form} />
+      <LeadShortcuts form={form} />
+      <LabelField form={form} />
+      <CableSpecFields form={form} />
+      <EndFields form={form} cableId={storedCable?.id} />
+      <CutFields form={form} />
+      <BuildChecks form={form} cableId={storedCable?.id} />
+      <ColourFields form={form} />
+      <OptionalFields form={form} />
+    </FormScreen>
+  );
+}
