@@ -72,5 +72,5 @@ const useStyles = createStylesHook((colors) => ({
     borderBottomLeftRadius: RADIUS.control,
     borderBottomRightRadius: RADIUS.control,
   },
-  opening: { paddingHorizontal: SPACING.xxs, backgroundColor: colors.page },
+  opening: { paddingHorizontal: SPACING.xxs, backgroundColor: colors.shadow },
 }));

@@ -59,7 +59,7 @@ export function GearPanel({
         // A long press on mounted gear starts a drag, whose release must not count as a press.
         onLongPress={gear.ru > 0 ? noop : () => actions.openMenu(gear)}
         delayLongPress={LONG_PRESS_MS}
-        style={[styles.panel, isDragged && styles.dragged]}
+        style={[styles.panel, gear.ru === 0 && styles.outlined, isDragged && styles.dragged]}
       >
         <VStack gap="none" grow>
           <HStack gap="xs">
@@ -106,10 +106,11 @@ const useStyles = createStylesHook((colors) => ({
     paddingLeft: 22,
     paddingRight: 46,
     borderWidth: 1,
-    borderColor: colors.well,
+    borderColor: colors.card,
     borderRadius: 3,
     backgroundColor: colors.card,
   },
+  outlined: { borderColor: colors.line },
   dragged: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   screw: {
     position: 'absolute',

@@ -5,23 +5,10 @@ import {
   findHeading,
   findOverlay,
   findScreen,
-  openEmptyProject,
-  openSampleProject,
-  openSection,
   pressButton,
   pressOption,
 } from './app';
 import { expect } from './test';
-
-export async function openEmptyRack(page: Page) {
-  await openEmptyProject(page);
-  await openSection(page, 'Rack');
-}
-
-export async function openSampleRack(page: Page, projectName?: string) {
-  await openSampleProject(page, projectName);
-  await openSection(page, 'Rack');
-}
 
 export async function addGear(
   page: Page,

@@ -46,7 +46,7 @@ export async function saveChildRow<Name extends OrderedTable>(
 }
 
 /** Numbers `rows` in their array order, and writes only those whose `sortOrder` changes. */
-function saveRowOrder(
+export function saveRowOrder(
   transaction: Transaction,
   table: OrderedTable,
   rows: readonly Row<OrderedTable>[],

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { allowBlank, createNumberField, parseLengthField } from '@/lib/forms/fields';
+import {
+  allowBlank,
+  createNumberField,
+  createRequiredTextField,
+  parseLengthField,
+} from '@/lib/forms/fields';
 import type { RowValues } from '@/lib/projects/childRows';
 import { formatLengthInput } from '@/lib/units/length';
 import type { SmallUnit } from '@/lib/units/length';
@@ -30,7 +35,7 @@ export function createGearFormSchema(
 ): z.ZodType<RowValues<'gear'>, GearFormValues> {
   const { shape } = gearRules;
   const depthField = z
-    .object({ text: z.string(), unit: shape.depthUnit })
+    .object({ text: createRequiredTextField('Type the depth.'), unit: shape.depthUnit })
     .transform(({ text, unit }, context) => {
       const limits = { maxLength: MAX_DEPTH, allowZero: true };
       const result = parseLengthField(text, { ...limits, unit, storedLength: storedGear?.depth });

@@ -1,6 +1,49 @@
-import { renderProse } from '../parts/text';
+import { NOTE_KIND_LABELS, splitNoteBody } from '@/lib/notes/notes';
+import type { Note, NoteKind } from '@/lib/notes/notes';
+import { RETURN_STATUS_LABELS } from '@/lib/notes/returns';
+import type { ReturnItem } from '@/lib/notes/returns';
+import { keepWithNext } from '../blocks';
+import type { Blocks } from '../blocks';
+import { html } from '../html';
+import { renderTable } from '../parts/table';
+import { renderHeading, renderProse } from '../parts/text';
 import type { SectionRenderer } from '../section';
 
+function renderNote(note: Note): Blocks {
+  const { title, text } = splitNoteBody(note.body);
+  const titleBlock = html`<div class="notes-title">${title}</div>`;
+  return text ? [keepWithNext(titleBlock), renderProse(text)] : titleBlock;
+}
+
+function renderNotes(allNotes: readonly Note[], kind: NoteKind): Blocks {
+  const notes = allNotes.filter((note) => note.kind === kind);
+  if (notes.length === 0) return null;
+  return [renderHeading(`${NOTE_KIND_LABELS[kind]} notes`), notes.map(renderNote)];
+}
+
+function renderReturns(returnItems: readonly ReturnItem[]): Blocks {
+  if (returnItems.length === 0) return null;
+  return [
+    renderHeading('Returns'),
+    renderTable({
+      columns: [
+        { title: 'Item', width: 3 },
+        { title: 'Quantity', width: 1 },
+        { title: 'Reason', width: 4 },
+        { title: 'Status', width: 1 },
+      ],
+      rows: returnItems.map(({ item, qty, reason, status }) => ({
+        cells: [html`<b>${item}</b>`, qty, reason, RETURN_STATUS_LABELS[status]],
+      })),
+    }),
+  ];
+}
+
 export const notesSection: SectionRenderer = {
-  render: ({ data }) => data.notes.map((note) => renderProse(note.body)),
+  css: '.notes-title { margin-top: 4px; padding-top: 7px; border-top: 1px solid #bbb; font-weight: 700; }',
+  render: ({ data }) => [
+    renderNotes(data.notes, 'design'),
+    renderNotes(data.notes, 'install'),
+    renderReturns(data.returnItems),
+  ],
 };

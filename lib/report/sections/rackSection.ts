@@ -1,13 +1,69 @@
+import { listCircuitLines } from '@/lib/rack/circuits';
+import type { CircuitPlan } from '@/lib/rack/circuits';
+import { formatCurrent } from '@/lib/rack/current';
+import { buildRackPlan } from '@/lib/rack/rackPlan';
+import type { RackPlan } from '@/lib/rack/rackPlan';
+import { describeUsableCurrent } from '@/lib/rack/rackSettings';
+import { describePlugCounts, listRackFigures } from '@/lib/rack/rackSummary';
+import { joinDetails } from '@/lib/text/phrases';
+import type { Blocks } from '../blocks';
+import { html } from '../html';
 import { renderTable } from '../parts/table';
+import { renderFigures, renderHeading, renderNotice } from '../parts/text';
 import type { SectionRenderer } from '../section';
+import { RACK_ELEVATION_CSS, renderRackElevation } from './rackElevation';
 
-export const rackSection: SectionRenderer = {
-  render: ({ data }) =>
+const SUMMARY_CSS = `
+.rack-line { padding-bottom: 6px; }
+.rack-counts b { font-size: 20px; line-height: 26px; }
+`;
+
+function renderCircuitCounts({ countByLoad, countByDevice }: CircuitPlan): Blocks {
+  if (countByDevice === countByLoad) return null;
+  return renderNotice({
+    lead: 'Circuits:',
+    message: html`<span class="rack-counts"
+      ><b>${countByLoad}</b> by total load, <b>${countByDevice}</b> with each device on one
+      circuit</span
+    >`,
+  });
+}
+
+function renderSummary({ summary, warnings, ratingOffer }: RackPlan): Blocks {
+  const plugCounts = joinDetails(...describePlugCounts(summary));
+  return [
+    renderFigures(listRackFigures(summary)),
+    plugCounts && html`<p class="rack-line">Power connectors <b>${plugCounts}</b></p>`,
+    renderCircuitCounts(summary.power),
+    warnings.map(renderNotice),
+    ratingOffer?.isLower && renderNotice(ratingOffer),
+  ];
+}
+
+function renderCircuitSplit({ summary: { power }, settings }: RackPlan): Blocks {
+  const rows = listCircuitLines(power).map(({ title, gearNames, load }) => ({
+    cells: [html`<b>${title}</b>`, gearNames, formatCurrent(load)],
+  }));
+  const unknownNames = joinDetails(...power.unknownDrawGear.map((gear) => gear.name));
+  if (unknownNames) rows.push({ cells: ['Not assigned', unknownNames, 'Unknown'] });
+  return [
+    renderHeading('Suggested split', `Each circuit: ${describeUsableCurrent(settings)}`),
     renderTable({
       columns: [
-        { title: 'Gear', width: 3 },
-        { title: 'RU', width: 1 },
+        { title: 'Circuit', width: 1.5 },
+        { title: 'Gear', width: 5 },
+        { title: 'Draw', width: 1, align: 'right' },
       ],
-      rows: data.gear.map((item) => ({ cells: [item.name, item.ru] })),
+      rows,
+      total: { title: 'Total known draw', detail: formatCurrent(power.totalDraw) },
     }),
+  ];
+}
+
+export const rackSection: SectionRenderer = {
+  css: SUMMARY_CSS + RACK_ELEVATION_CSS,
+  render({ data }) {
+    const plan = buildRackPlan(data);
+    return [renderSummary(plan), renderRackElevation(plan), renderCircuitSplit(plan)];
+  },
 };
