@@ -36,6 +36,7 @@ export const TEXT_STYLES = {
   label: defineTextStyle('Inter_600SemiBold', 13, 18),
   caption: defineTextStyle('Inter_400Regular', 13, 18),
   badge: defineTextStyle('Inter_600SemiBold', 12, 16),
+  monoLarge: defineTextStyle('JetBrainsMono_700Bold', 22, 28),
   mono: defineTextStyle('JetBrainsMono_700Bold', 15, 20),
   monoSmall: defineTextStyle('JetBrainsMono_700Bold', 12, 16),
 } satisfies Record<string, TextStyle>;

@@ -7,6 +7,7 @@ import Route from 'lucide-react-native/icons/route';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Server from 'lucide-react-native/icons/server';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import { countStandards } from '@/lib/standards/standards';
 import type { HubSection } from './SectionTile';
 
 export const HUB_SECTIONS: readonly HubSection[] = [
@@ -26,7 +27,7 @@ export const HUB_SECTIONS: readonly HubSection[] = [
     title: 'Standards',
     icon: Ruler,
     path: 'standards',
-    getCount: (data) => data.cableTypeStandards.length,
+    getCount: countStandards,
   },
   { title: 'Photos', icon: Image, path: 'photos', getCount: (data) => data.photos.length },
 ];

@@ -10,14 +10,17 @@ export function toNameKey(name: string): string {
   return foldText(name).trim().replace(/\s+/g, ' ');
 }
 
+/** Like `createSearchMatcher`, for a long list that folds each row's text once and keeps it. */
+export function createFoldedMatcher(query: string): (foldedText: string) => boolean {
+  const words = foldText(query).split(/\s+/);
+  return (foldedText) => words.every((word) => foldedText.includes(word));
+}
+
 /** Returns a predicate that is true when each word of `query` occurs in one of the fields. */
 export function createSearchMatcher(
   query: string,
 ): (...fields: (string | null | undefined)[]) => boolean {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return () => true;
-  return (...fields) => {
-    const text = foldText(fields.join(' '));
-    return words.every((word) => text.includes(word));
-  };
+  if (query.trim() === '') return () => true;
+  const matchesFoldedText = createFoldedMatcher(query);
+  return (...fields) => matchesFoldedText(foldText(fields.join(' ')));
 }

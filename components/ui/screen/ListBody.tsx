@@ -14,7 +14,8 @@ export interface ListBodyProps<Item> {
   items: readonly Item[];
   /** Rows are recycled, so a row must keep no state of its own. */
   renderItem(item: Item, index: number): ReactElement;
-  emptyState: EmptyStateProps;
+  /** Omitted for a list that always has rows. */
+  emptyState?: EmptyStateProps;
   search?: SearchBarProps;
   /** Controls that stay above the list and its search bar. */
   toolbar?: ReactNode;
@@ -82,7 +83,11 @@ export function ListBody<Item extends { id: string }>({
           listFooter ? <View style={layoutStyles.spaced}>{listFooter}</View> : null
         }
         ListEmptyComponent={
-          search?.query.trim() ? <NoMatches {...search} /> : <EmptyState {...emptyState} />
+          search?.query.trim() ? (
+            <NoMatches {...search} />
+          ) : (
+            emptyState && <EmptyState {...emptyState} />
+          )
         }
         contentContainerStyle={hasControls ? { ...padding, paddingTop: 0 } : padding}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
