@@ -4,64 +4,30 @@ import type { FieldValues } from 'react-hook-form';
 import { useFieldState } from '@/components/forms/FormFields';
 import type { FieldBinding } from '@/components/forms/FormFields';
 import type { FieldMessageProps } from '@/components/ui/FieldMessage';
-import { Overlay } from '@/components/ui/overlays/Overlay';
-import type { CloseOverlay } from '@/components/ui/overlays/Overlay';
-import { Sheet } from '@/components/ui/overlays/Sheet';
 import { PickerField } from '@/components/ui/PickerField';
-import { VStack } from '@/components/ui/Stack';
-import { SPACING } from '@/theme/metrics';
-import { ColourGrid } from './ColourGrid';
-import type { ColourChoiceProps } from './ColourGrid';
-import { ColourPanel } from './ColourPanel';
+import { ColourPicker } from './ColourPicker';
+import type { ColourPickerProps } from './ColourPicker';
 import { ColourSwatch } from './ColourSwatch';
 
-interface ColourFieldProps extends ColourChoiceProps, FieldMessageProps {
+interface ColourFieldProps
+  extends Omit<ColourPickerProps, 'title' | 'onClosed'>, FieldMessageProps {
   label: string;
-  /** Also accepts typed text, such as "Red and white". */
-  allowsOwnText?: boolean;
 }
 
-export function ColourField({
-  colours,
-  value,
-  isOptional,
-  allowsOwnText,
-  onChange,
-  ...fieldProps
-}: ColourFieldProps): ReactElement {
+export function ColourField({ label, error, hint, ...choice }: ColourFieldProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const Container = allowsOwnText ? Overlay : Sheet;
-
-  function renderPicker(close: CloseOverlay): ReactElement {
-    const choice: ColourChoiceProps = {
-      colours,
-      value,
-      isOptional,
-      onChange: (colour) => close(() => onChange(colour)),
-    };
-    return allowsOwnText ? (
-      <ColourPanel {...choice} title={fieldProps.label} onClose={() => close()} />
-    ) : (
-      <VStack style={{ paddingHorizontal: SPACING.sm }}>
-        <ColourGrid {...choice} />
-      </VStack>
-    );
-  }
-
   return (
     <>
       <PickerField
-        {...fieldProps}
-        valueText={value}
-        placeholder={isOptional ? 'None' : undefined}
-        leading={value ? <ColourSwatch colour={value} /> : null}
+        label={label}
+        error={error}
+        hint={hint}
+        valueText={choice.value}
+        placeholder={choice.isOptional ? 'None' : undefined}
+        leading={choice.value ? <ColourSwatch colour={choice.value} /> : null}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen ? (
-        <Container title={fieldProps.label} onClosed={() => setIsOpen(false)}>
-          {renderPicker}
-        </Container>
-      ) : null}
+      {isOpen ? <ColourPicker {...choice} title={label} onClosed={() => setIsOpen(false)} /> : null}
     </>
   );
 }

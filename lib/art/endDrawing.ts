@@ -6,7 +6,7 @@ import type { ArtView, Drawing } from './drawing';
 import { ART_DEFINITIONS } from './families';
 import { drawJacketEnd } from './parts/cable';
 import { drawFanOut } from './parts/fanOut';
-import { drawFerruleFace, drawFerruleMark, drawFerrulesSide } from './parts/ferrules';
+import { drawFerrulesFace, drawFerruleMark, drawFerrulesSide } from './parts/ferrules';
 import { drawText } from './parts/lettering';
 import { drawDashed, traceRing } from './shapes';
 import type { Figure } from './shapes';
@@ -47,7 +47,7 @@ export function getConnectorDrawing(
 
 function getFerruleDrawing(conductorCount: number, view: ArtView): Drawing {
   return getDrawing(`ferrules-${conductorCount}`, view, () =>
-    view === 'side' ? drawFerrulesSide(conductorCount) : drawFerruleFace(),
+    view === 'side' ? drawFerrulesSide(conductorCount) : drawFerrulesFace(conductorCount),
   );
 }
 

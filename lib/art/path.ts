@@ -7,7 +7,7 @@ export interface Segment {
   command: string;
   /** Control points, then the end point. */
   points: readonly Point[];
-  arc?: { radius: number; isLarge: boolean; isClockwise: boolean };
+  arc?: { radii: Point; isLarge: boolean; isClockwise: boolean };
 }
 
 const ARGUMENT_COUNTS: Record<string, number> = { M: 2, L: 2, H: 1, V: 1, C: 6, Q: 4, A: 7 };
@@ -17,7 +17,7 @@ const NUMBER_PATTERN = /-?\d*\.?\d+(?:e-?\d+)?/g;
 function createSegment(command: string, values: number[], cursor: Point, origin: Point): Segment {
   const toPoints = (coordinates: number[]): Point[] =>
     chunk(coordinates, 2).map(([x = 0, y = 0]) => [origin[0] + x, origin[1] + y]);
-  const [first = 0, , , largeFlag, sweepFlag] = values;
+  const [first = 0, second = 0, , largeFlag, sweepFlag] = values;
   switch (command) {
     case 'H':
       return { command: 'L', points: [[origin[0] + first, cursor[1]]] };
@@ -27,14 +27,14 @@ function createSegment(command: string, values: number[], cursor: Point, origin:
       return {
         command,
         points: toPoints(values.slice(5)),
-        arc: { radius: first, isLarge: largeFlag === 1, isClockwise: sweepFlag === 1 },
+        arc: { radii: [first, second], isLarge: largeFlag === 1, isClockwise: sweepFlag === 1 },
       };
     default:
       return { command, points: toPoints(values) };
   }
 }
 
-/** Parses the path commands M, L, H, V, C, Q, Z and circular A. */
+/** Parses the path commands M, L, H, V, C, Q, Z and unrotated A. */
 export function parsePath(data: string): Segment[] {
   const segments: Segment[] = [];
   let cursor: Point = [0, 0];
@@ -67,9 +67,7 @@ export function parsePath(data: string): Segment[] {
 }
 
 function formatSegment({ command, points, arc }: Segment): string {
-  const arcValues = arc
-    ? [arc.radius, arc.radius, 0, Number(arc.isLarge), Number(arc.isClockwise)]
-    : [];
+  const arcValues = arc ? [...arc.radii, 0, Number(arc.isLarge), Number(arc.isClockwise)] : [];
   return command + [...arcValues, ...points.flat()].map((value) => round(value, 2)).join(' ');
 }
 

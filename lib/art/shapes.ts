@@ -15,8 +15,8 @@ export type Layer = 'outline' | 'detail' | 'hairline' | 'dashed' | 'solid' | 'ja
 export interface Shape {
   layer: Layer;
   segments: readonly Segment[];
-  /** Set on lettering, which moves with a mirrored drawing but is not itself mirrored. */
-  textCentre?: Point;
+  /** Set on lettering and emblems, which move with a mirrored drawing but are not mirrored. */
+  anchor?: Point;
 }
 
 /** Shapes, nested to any depth. */

@@ -6,17 +6,17 @@ import type { Figure, Layer, Shape } from './shapes';
 function mapPoints(
   figure: Figure,
   mapPoint: (point: Point) => Point,
-  { scale = 1, isReflection = false } = {},
+  { scaleX = 1, scaleY = 1, isReflection = false } = {},
 ): Shape[] {
-  return flattenFigure(figure).map(({ layer, segments, textCentre }) => ({
+  return flattenFigure(figure).map(({ layer, segments, anchor }) => ({
     layer,
-    textCentre: textCentre && mapPoint(textCentre),
+    anchor: anchor && mapPoint(anchor),
     segments: segments.map(({ command, points, arc }) => ({
       command,
       points: points.map(mapPoint),
       arc: arc && {
         ...arc,
-        radius: arc.radius * scale,
+        radii: [arc.radii[0] * scaleX, arc.radii[1] * scaleY],
         isClockwise: arc.isClockwise !== isReflection,
       },
     })),
@@ -32,8 +32,18 @@ export function scaleFigure(figure: Figure, scale: number, originX = AXIS): Figu
   return mapPoints(
     figure,
     ([x, y]) => [originX + (x - originX) * scale, AXIS + (y - AXIS) * scale],
-    { scale },
+    { scaleX: scale, scaleY: scale },
   );
+}
+
+/** Narrows a face, as if it were turned away. The result cannot be rotated. */
+export function foreshortenFace(face: Figure, scaleX: number): Figure {
+  return mapPoints(face, ([x, y]) => [AXIS + (x - AXIS) * scaleX, y], { scaleX });
+}
+
+/** Makes a figure that is centred like a face keep its left and right in `mirrorFigure`. */
+export function anchorFigure(figure: Figure): Figure {
+  return flattenFigure(figure).map((shape) => ({ ...shape, anchor: [AXIS, AXIS] }));
 }
 
 /** Rotates clockwise about the centre of a face. */
@@ -50,11 +60,11 @@ export function rotateFigure(figure: Figure, degrees: number): Figure {
   return mapPoints(figure, (point) => rotatePoint(point, degrees));
 }
 
-/** Swaps left and right in a drawing of `width`. Lettering stays readable. */
+/** Swaps left and right in a drawing of `width`. */
 export function mirrorFigure(figure: Figure, width: number): Figure {
   return flattenFigure(figure).map((shape) =>
-    shape.textCentre
-      ? moveFigure(shape, width - 2 * shape.textCentre[0], 0)
+    shape.anchor
+      ? moveFigure(shape, width - 2 * shape.anchor[0], 0)
       : mapPoints(shape, ([x, y]) => [width - x, y], { isReflection: true }),
   );
 }

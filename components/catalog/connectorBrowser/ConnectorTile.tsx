@@ -15,7 +15,8 @@ export function ConnectorTile({ connector, onChoose }: ConnectorTileProps): Reac
   return (
     <OptionTile label={connector.name} onPress={() => onChoose(connector)}>
       <HStack style={styles.art}>
-        <ConnectorArt {...art} view="face" width={44} />
+        {/* The side view of a panel connector already shows its face. */}
+        {connector.isPanel ? null : <ConnectorArt {...art} view="face" width={44} />}
         <ConnectorArt {...art} width={102} />
       </HStack>
     </OptionTile>

@@ -3,7 +3,7 @@ import type { ArtDefinition, ArtFamily } from '../definition';
 import { drawCable } from '../parts/cable';
 import { drawCentreContact } from '../parts/contacts';
 import { addCaption, drawText } from '../parts/lettering';
-import { drawPanelFace, drawPanelSide } from '../parts/panel';
+import { definePanel } from '../parts/panel';
 import { drawHexNut, drawKnurl, drawKnurlFace, drawThread, traceHexagon } from '../parts/shells';
 import {
   drawDetail,
@@ -37,17 +37,18 @@ function drawBayonetRing(): Figure {
   ];
 }
 
-function drawBayonetBarrel(left: number, right: number): Figure {
+function drawBayonetBarrel(): Figure {
   return [
-    drawOutline(traceBarrel(left, right, 7.5)),
-    addReflection(drawSolid(`M${left + 4} 12.5V8.5h3.6v4z`)),
+    drawOutline(traceBarrel(6, 29, 7.5)),
+    addReflection(drawSolid('M10 12.5V8.5h3.6v4z')),
+    drawHexNut(29, 36, 10),
   ];
 }
 
 function drawBncFace(impedance: string, isFemale: boolean): Figure {
   return [
     isFemale
-      ? [drawOutline(traceRing(10.5)), addReflection(drawSolid('M18.2 9.5v-4h3.6v4z'))]
+      ? [drawOutline(traceRing(12)), addReflection(drawSolid('M18.2 8V4h3.6v4z'))]
       : [
           drawOutline(traceRing(16)),
           drawDetail(traceRing(9.5)),
@@ -61,7 +62,7 @@ function drawBncFace(impedance: string, isFemale: boolean): Figure {
 function defineBnc(marking: string): ArtDefinition {
   return {
     drawSide: (isFemale) => [
-      isFemale ? [drawBayonetBarrel(6, 29), drawHexNut(29, 36, 10)] : drawBayonetRing(),
+      isFemale ? drawBayonetBarrel() : drawBayonetRing(),
       drawCrimpTail(8, marking),
     ],
     drawFace: (isFemale) => addCaption(drawBncFace(marking, isFemale), marking),
@@ -78,7 +79,7 @@ function defineScrewCoupling(radius: number, caption: string): ArtDefinition {
             drawOutline(traceBarrel(7, 13, radius - 1.5), traceBarrel(31, 36, radius - 1.5)),
             drawKnurl(13, 31, radius),
           ],
-      drawCrimpTail(radius - 4),
+      drawCrimpTail(radius - 4, caption),
     ],
     drawFace: (isFemale) =>
       addCaption(
@@ -99,13 +100,14 @@ function defineScrewCoupling(radius: number, caption: string): ArtDefinition {
 
 /** Reverse polarity keeps the shell of each gender and swaps the centre contact. */
 function defineSma(isReversed: boolean): ArtDefinition {
+  const marking = isReversed ? 'RP-SMA' : 'SMA';
   return {
     drawSide: (isFemale) => [
       isFemale
         ? [drawThread(16, 30, 6), drawHexNut(30, 36, 7.5)]
         : [drawOutline(traceBarrel(16, 20, 6.5)), drawHexNut(20, 36, 8.5)],
       isFemale === isReversed ? drawSolid(traceBarrel(11, 16, 0.9)) : [],
-      drawCrimpTail(5.5, isReversed ? 'RP' : undefined),
+      drawCrimpTail(5.5, marking),
     ],
     drawFace: (isFemale) =>
       addCaption(
@@ -114,7 +116,7 @@ function defineSma(isReversed: boolean): ArtDefinition {
           drawDetail(traceRing(8)),
           drawCentreContact(2, isFemale !== isReversed),
         ],
-        isReversed ? 'RP' : 'SMA',
+        marking,
       ),
   };
 }
@@ -122,14 +124,10 @@ function defineSma(isReversed: boolean): ArtDefinition {
 export const COAX_ART: ArtFamily = {
   ...defineVariants(['75', '50'], (impedance) => ({
     [`bnc-${impedance}`]: defineBnc(impedance),
-    [`bnc-${impedance}-panel`]: {
-      drawSide: () => [drawPanelSide(8, 2), drawBayonetBarrel(3, 20), drawText(impedance, 35)],
-      drawFace: () => [
-        drawPanelFace(),
-        rotateFigure(scaleFigure(drawBncFace(impedance, true), 0.85), 90),
-        drawText(impedance, 15, 34, 5),
-      ],
-    },
+    [`bnc-${impedance}-panel`]: definePanel({
+      marking: impedance,
+      drawMouth: () => rotateFigure(scaleFigure(drawBncFace(impedance, true), 0.85), 90),
+    }),
   })),
   'bnc-75-12g': defineBnc('12G'),
   'hd-bnc': {
@@ -160,14 +158,10 @@ export const COAX_ART: ArtFamily = {
       drawCentreContact(1.1, false),
     ],
   },
-  'f-type-panel': {
-    drawSide: () => [drawPanelSide(8, 2), drawThread(2, 15, 7.5), drawHexNut(15, 20, 10)],
-    drawFace: () => [
-      drawPanelFace(),
-      drawOutline(traceHexagon(13), traceRing(8)),
-      drawCentreContact(1.4, true),
-    ],
-  },
+  'f-type-panel': definePanel({
+    marking: 'F',
+    drawMouth: () => [drawOutline(traceHexagon(12), traceRing(7.5)), drawCentreContact(1.4, true)],
+  }),
   'iec-aerial': {
     drawSide: (isFemale) => [
       isFemale

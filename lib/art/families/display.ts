@@ -23,17 +23,17 @@ function createHdmiPlug(mouthPath: string, slotWidth: number, shellRadius: numbe
   };
 }
 
-/** Adds the HDMI type letter under a face that differs from type A only in size. */
-function addTypeLetter(definition: ArtDefinition, letter: string): ArtDefinition {
+/** Captions a plug that differs from full-size HDMI mainly in scale. */
+function addSizeCaption(definition: ArtDefinition, caption: string): ArtDefinition {
   return {
-    ...definition,
-    drawFace: () => [definition.drawFace(false), drawText(letter, 20, 33, 7)],
+    drawSide: (isFemale) => [definition.drawSide(isFemale), drawText(caption, 78, 5.5, 6)],
+    drawFace: (isFemale) => [definition.drawFace(isFemale), drawText(caption, 20, 34.5, 6.5)],
   };
 }
 
 function defineDvi(isDualLink: boolean): ArtDefinition {
   return {
-    drawSide: () => drawHoodSide('DVI', 18, false),
+    drawSide: () => drawHoodSide(['DVI', isDualLink ? 'DL' : 'SL'], 18, false),
     drawFace: () => {
       const pins = layOutRows([8, 8, 8], 3, 3.8).filter(
         ([x]) => isDualLink || Math.abs(x - 20) > 3,
@@ -54,13 +54,13 @@ const HDMI = createHdmiPlug('M3 13h34v8.5l-2.5 .5-3.5 5H9l-3.5-5-2.5-.5z', 24, 1
 export const DISPLAY_ART: ArtFamily = {
   hdmi: defineMouldedPlug(HDMI),
   'hdmi-panel': defineMouldedPanel(HDMI),
-  'hdmi-mini': addTypeLetter(
+  'hdmi-mini': addSizeCaption(
     defineMouldedPlug(createHdmiPlug('M6 15h28v5.5l-3.5 4h-21l-3.5-4z', 19, 7.5)),
-    'C',
+    'MINI',
   ),
-  'hdmi-micro': addTypeLetter(
+  'hdmi-micro': addSizeCaption(
     defineMouldedPlug(createHdmiPlug('M11 15h18v5l-3 3.5H14L11 20z', 11, 5)),
-    'D',
+    'MICRO',
   ),
   displayport: defineMouldedPlug({
     bodyRadius: 13,

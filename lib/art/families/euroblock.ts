@@ -5,6 +5,7 @@ import { drawText } from '../parts/lettering';
 import { drawHiddenPins } from '../parts/shells';
 import {
   drawDetail,
+  drawHairline,
   drawOutline,
   drawSolid,
   spaceEvenly,
@@ -46,6 +47,22 @@ function drawScrew(x: number, spacing: number): Figure {
   );
 }
 
+function drawPlugNose(block: Block): Figure {
+  const spacing = getSpacing(block);
+  if (spacing > 5) {
+    const poles = repeatAtRows(
+      drawOutline(traceBarrel(6, BODY_LEFT, spacing * 0.34)),
+      spaceEvenly(block.poleCount, spacing),
+    );
+    return thinIfCrowded(poles, block);
+  }
+  const scallops = `q-3 ${spacing / 2} 0 ${spacing}`.repeat(block.poleCount);
+  return [
+    drawDetail(`M${BODY_LEFT} 2H8${scallops}H${BODY_LEFT}`),
+    repeatAtRows(drawHairline(`M8 20H${BODY_LEFT}`), spaceEvenly(block.poleCount - 1, spacing)),
+  ];
+}
+
 function drawSide(block: Block, isFemale: boolean, hasFerrules: boolean): Figure {
   const { poleCount, depth } = block;
   const spacing = getSpacing(block);
@@ -53,7 +70,7 @@ function drawSide(block: Block, isFemale: boolean, hasFerrules: boolean): Figure
   const radius = (poleCount * spacing) / 2 + 1;
   const right = BODY_LEFT + depth;
   const nose = isFemale
-    ? thinIfCrowded(repeatAtRows(drawOutline(traceBarrel(6, BODY_LEFT, spacing * 0.34)), ys), block)
+    ? drawPlugNose(block)
     : [
         drawOutline(traceBarrel(4, BODY_LEFT, radius, 1)),
         drawHiddenPins(7.5, BODY_LEFT, poleCount, spacing),
@@ -67,7 +84,8 @@ function drawSide(block: Block, isFemale: boolean, hasFerrules: boolean): Figure
       ? repeatAtRows(drawSolid(traceBarrel(right, wireLeft, spacing * 0.27, 0.6)), ys)
       : [],
     drawWires(wireLeft, ys),
-    poleCount > MAX_UNMARKED_POLES ? drawText(`${poleCount}P`, 78, 6.5, 7) : [],
+    drawText(block.pitch, 79, 33, 6.5),
+    poleCount > MAX_UNMARKED_POLES ? drawText(`${poleCount}P`, 79, 7, 6.5) : [],
   ];
 }
 

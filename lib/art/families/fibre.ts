@@ -2,8 +2,8 @@ import { defineVariants } from '../definition';
 import type { ArtDefinition, ArtFamily } from '../definition';
 import { drawCable, drawCollaredBoot } from '../parts/cable';
 import { drawContacts, layOutRows } from '../parts/contacts';
-import { drawText } from '../parts/lettering';
-import { drawPanelFace, drawPanelSide, drawPushTabFace, drawPushTabSide } from '../parts/panel';
+import { drawText, drawTextLines } from '../parts/lettering';
+import { definePanel, drawLatchingWell } from '../parts/panel';
 import { drawHexNut, drawHiddenPins, drawKnurl, drawKnurlFace } from '../parts/shells';
 import type { Point } from '../path';
 import {
@@ -165,7 +165,7 @@ export const FIBRE_ART: ArtFamily = {
           traceBarrel(28, 58, 12.5, 3),
         ),
         drawDetail(traceBarrel(17, 28, 2.5)),
-        drawText(fibreCount, 43),
+        drawTextLines(['MPO', fibreCount], 43),
         drawCollaredBoot(58, 8),
       ],
       drawFace: (isFemale) => [
@@ -201,24 +201,19 @@ export const FIBRE_ART: ArtFamily = {
         ],
         drawFace: () => [drawOutline(traceRing(16), 'M17.5 4.3V8h5V4.3'), drawShutter(fibreCount)],
       },
-      [`opticalcon-${name}-panel`]: {
-        drawSide: () => [
-          drawPanelSide(11, fibreCount),
-          drawPushTabSide(),
-          moveFigure(scaleFigure(drawShutter(fibreCount), 0.8), 15, 0),
-        ],
-        drawFace: () => [
-          drawPanelFace(),
-          drawPushTabFace(),
-          scaleFigure(drawShutter(fibreCount), 0.88),
-        ],
-      },
+      [`opticalcon-${name}-panel`]: definePanel({
+        wireCount: fibreCount,
+        drawMouth: () => [drawLatchingWell(), scaleFigure(drawShutter(fibreCount), 0.88)],
+      }),
     }),
   ),
   'smpte-304': {
     drawSide: (isFemale) => [
       isFemale
-        ? drawOutline(traceBarrel(3, 44, 12.5, 1.5), traceRibs([9], 12.5))
+        ? [
+            drawOutline(traceBarrel(3, 44, 12.5, 1.5), traceRibs([8], 12.5)),
+            drawTextLines(['SMPTE', 304], 26, 6),
+          ]
         : [
             drawOutline(traceBarrel(3, 20, 9)),
             drawHiddenPins(7, 20),

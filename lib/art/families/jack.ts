@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit';
 import { defineVariants } from '../definition';
 import type { ArtDefinition, ArtFamily } from '../definition';
-import { drawCable, drawCollaredBoot } from '../parts/cable';
+import { drawCollaredBoot } from '../parts/cable';
 import { addCaption, drawText } from '../parts/lettering';
-import { drawPanelFace, drawPanelSide } from '../parts/panel';
-import { drawHexNut, drawKnurl, drawKnurlFace, traceHexagon } from '../parts/shells';
+import { definePanel } from '../parts/panel';
+import { drawKnurl, drawKnurlFace, traceHexagon } from '../parts/shells';
 import {
   drawDetail,
   drawOutline,
@@ -27,10 +27,11 @@ interface JackSize {
   /** Relative to the 1/4 in plug. */
   scale: number;
   bodyRadius: number;
+  marking?: string;
 }
 
 const QUARTER_INCH: JackSize = { scale: 1, bodyRadius: 9 };
-const MINI: JackSize = { scale: 0.72, bodyRadius: 6.5 };
+const MINI: JackSize = { scale: 0.72, bodyRadius: 6.5, marking: '3.5' };
 
 function drawBands(contacts: Contacts, left: number, pitch: number, radius: number): Figure {
   return drawSolid(
@@ -40,17 +41,18 @@ function drawBands(contacts: Contacts, left: number, pitch: number, radius: numb
   );
 }
 
-/** A tip at x 3, and a shaft up to `right`. */
+/** A tip at x 3, and a shaft up to `right`. Its lines are light, so that the bands stand out. */
 function drawShaft(contacts: Contacts, right = 40): Figure {
   return [
-    addReflection(drawOutline('M14 17.2l-1.5 .6L8 16.3 3 19.3V20')),
-    drawOutline(traceBarrel(14, right, 3.5)),
-    drawBands(contacts, 14, Math.min(7.5, (right - 14) / 2.4), 3.5),
+    addReflection(drawDetail('M13 16.5l-1.8 1.3L7.5 16.5 3 19.2V20')),
+    drawDetail(`M13 16.5H${right}v7H13`),
+    drawBands(contacts, 13.5, Math.min(7.5, (right - 14) / 2.4), 3.5),
   ];
 }
 
-function drawPlugSide(contacts: Contacts, { scale, bodyRadius }: JackSize): Figure {
+function drawPlugSide(contacts: Contacts, { scale, bodyRadius, marking }: JackSize): Figure {
   return [
+    marking ? drawText(marking, 55.5, 20, 6.5) : [],
     scaleFigure(drawShaft(contacts), scale, 40),
     drawOutline(traceBarrel(40, 66, bodyRadius, 2), traceRibs([45], bodyRadius)),
     drawCollaredBoot(66, bodyRadius - 1),
@@ -92,31 +94,28 @@ function defineJack(contacts: Contacts, size: JackSize): ArtDefinition {
 }
 
 function definePanelJack(contacts: Contacts, { scale }: JackSize): ArtDefinition {
-  return {
-    drawSide: () => [
-      drawPanelSide(11 * scale, contacts.length),
-      scaleFigure([drawHexNut(14, 20, 10), drawOutline(traceBarrel(10, 14, 6))], scale),
-      drawText(contacts, 35, 20, 6),
-    ],
-    drawFace: () => [drawPanelFace(), drawOutline(traceHexagon(13 * scale)), drawBore(scale)],
-  };
+  return definePanel({
+    wireCount: contacts.length,
+    marking: contacts,
+    drawMouth: () => [drawOutline(traceHexagon(12 * scale)), drawBore(scale * 0.88)],
+  });
 }
 
 /** The shaft points down, so the body rises above the axis and the cable bends back to it. */
 function drawRightAngleSide(contacts: Contacts): Figure {
   const ring = traceRect(46, 2.5, 7, 10);
-  const bend = 'M62 4.5C78 4.5 77 17 88 17v6C73 23 74 10.5 62 10.5';
+  const upperEdge = 'M62 4.5C78 4.5 77 17 88 17h8';
+  const lowerEdge = 'h-8C73 23 74 10.5 62 10.5';
   return [
     moveFigure(rotateFigure(drawShaft(contacts, 28), -90), -5, 2),
     drawOutline(
       'M8 14V7.5a6 6 0 0 1 6-6h8V14zM22 1.5h22a2 2 0 0 1 2 2v8a2 2 0 0 1-2 2H22',
       ring,
       'M53 2.5l9 1v8l-9 1',
-      bend,
+      `${upperEdge}m0 6${lowerEdge}`,
     ),
     markCollar(ring),
-    markJacket(bend),
-    drawCable(88),
+    markJacket(`${upperEdge}v6${lowerEdge}`),
   ];
 }
 
@@ -164,13 +163,14 @@ export const JACK_ART: ArtFamily = {
   },
   'jack-longframe': {
     drawSide: () => [
-      drawOutline(
-        traceCircle(5.6, 20, 2.6),
-        'M8 19h3M8 21h3M11 17.6l9-1.1h16v7H20l-9-1.1z',
-        traceBarrel(36, 40, 6),
-        traceBarrel(40, 72, 8, 2),
+      drawDetail(
+        traceCircle(5.4, 20, 2.4),
+        'M7.6 19H11M7.6 21H11',
+        traceBarrel(11, 20, 2.4),
+        traceBarrel(20, 36, 3.5),
       ),
-      drawBands('TRS', 11, 8.5, 2.8),
+      drawSolid(traceBarrel(11, 13, 2.4), traceBarrel(20, 22.4, 3.5)),
+      drawOutline(traceBarrel(36, 40, 6), traceBarrel(40, 72, 8, 2)),
       drawDetail(traceRibs([62, 65, 68], 8), traceCircle(47, 20, 2)),
       drawCollaredBoot(72, 6),
     ],

@@ -3,7 +3,7 @@ import { defineVariants } from '../definition';
 import type { ArtDefinition, ArtFamily } from '../definition';
 import { drawCollaredBoot } from '../parts/cable';
 import { drawBlades, drawContacts, drawCurvedBlades, layOutRows } from '../parts/contacts';
-import { addCaption, drawText } from '../parts/lettering';
+import { addCaption, drawEmblem, drawText } from '../parts/lettering';
 import { drawHiddenPins, drawKnurl } from '../parts/shells';
 import {
   drawDetail,
@@ -38,22 +38,24 @@ function drawBody(pattern: Figure, isFemale: boolean): Figure {
   return [
     drawOutline(traceBarrel(left, left + 5, 16, 1.5)),
     addReflection(drawOutline(`M${left + 5} 5.5H46Q54 5.5 62 11.5V20`)),
-    moveFigure(scaleFigure(pattern, 0.72), isFemale ? 16 : 23, 0),
+    drawEmblem(pattern, isFemale ? 35 : 42.5, 0.88),
     drawCollaredBoot(62, 8.5),
   ];
 }
 
-function defineWallPlug(
-  facePath: string,
-  pinPaths: readonly string[],
+function defineRoundPlug(
   drawPinsSide: () => Figure,
+  pinPaths: readonly string[],
+  slotPaths = pinPaths,
 ): ArtDefinition {
+  const drawPattern = (isFemale: boolean): Figure =>
+    drawBlades(isFemale ? slotPaths : pinPaths, isFemale);
   return {
     drawSide: (isFemale) => [
       isFemale ? [] : drawPinsSide(),
-      drawBody(drawBlades(pinPaths, isFemale), isFemale),
+      drawBody(drawPattern(isFemale), isFemale),
     ],
-    drawFace: (isFemale) => [drawOutline(facePath), drawBlades(pinPaths, isFemale)],
+    drawFace: (isFemale) => [drawOutline(traceRing(17)), drawPattern(isFemale)],
   };
 }
 
@@ -69,15 +71,16 @@ function drawRoundPinsSide(right: number): Figure {
 }
 
 export const MAINS_ART: ArtFamily = {
-  'nema-5-15': defineWallPlug(
-    traceRing(17),
-    [NEMA_LIVE, traceRect(25.5, 11, 3, 10.5), NEMA_EARTH],
+  'nema-5-15': defineRoundPlug(drawNemaPinsSide, [
+    NEMA_LIVE,
+    NEMA_EARTH,
+    traceRect(25.5, 11, 3, 10.5),
+  ]),
+  // The socket's T-shaped slot also takes a 5-15 plug.
+  'nema-5-20': defineRoundPlug(
     drawNemaPinsSide,
-  ),
-  'nema-5-20': defineWallPlug(
-    traceRing(17),
-    [NEMA_LIVE, traceRect(22.5, 14.8, 9, 3), NEMA_EARTH],
-    drawNemaPinsSide,
+    [NEMA_LIVE, NEMA_EARTH, traceRect(24, 14.8, 8, 3)],
+    [NEMA_LIVE, NEMA_EARTH, 'M24.5 11h3v3.8h5v3h-5v3.7h-3z'],
   ),
   ...defineVariants(
     [
@@ -167,10 +170,13 @@ export const MAINS_ART: ArtFamily = {
       drawBlades(BS1363_PINS, isFemale),
     ],
   },
-  'as-nzs-3112': defineWallPlug(traceRing(17), AS3112_PINS, () => [
-    drawOutline('M24 11H9l-2 2.5L9 16h15M24 24H6l-2 3 2 3h18'),
-    drawSolid(traceRect(16, 11, 8, 5)),
-  ]),
+  'as-nzs-3112': defineRoundPlug(
+    () => [
+      drawOutline('M24 11H9l-2 2.5L9 16h15M24 24H6l-2 3 2 3h18'),
+      drawSolid(traceRect(16, 11, 8, 5)),
+    ],
+    AS3112_PINS,
+  ),
   ...defineVariants(
     [
       { amps: 16, radius: 12.5 },
@@ -198,7 +204,7 @@ export const MAINS_ART: ArtFamily = {
                 drawHiddenPins(8, 26, 3, 6.5),
               ],
           addReflection(drawOutline(`M30 20V${20 - radius}H42L56 10`)),
-          drawText(amps, 42),
+          drawText(`${amps}A`, 43, 20, 7),
           drawKnurl(56, 66, 10.5),
           drawCollaredBoot(66, 8),
         ],
@@ -233,7 +239,7 @@ export const MAINS_ART: ArtFamily = {
               drawOutline(traceBarrel(9, 32, 4.5, 1), traceBarrel(32, 62, 8.5, 2)),
               drawSolid(traceBarrel(9, 12, 4.5, 1)),
             ],
-        drawText(bore, 46),
+        drawText(bore, isFemale ? 43 : 47),
         drawCollaredBoot(62, 7),
       ],
       drawFace: (isFemale) =>

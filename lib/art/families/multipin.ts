@@ -3,7 +3,7 @@ import type { ArtDefinition, ArtFamily } from '../definition';
 import { drawCollaredBoot } from '../parts/cable';
 import { drawBlades, drawContacts, layOutArc, layOutRows } from '../parts/contacts';
 import { drawHoodSide } from '../parts/hood';
-import { drawText } from '../parts/lettering';
+import { drawEmblem, drawText, drawTextLines } from '../parts/lettering';
 import { drawHiddenPins } from '../parts/shells';
 import type { Point } from '../path';
 import {
@@ -17,12 +17,12 @@ import {
   traceRing,
 } from '../shapes';
 import type { Figure } from '../shapes';
-import { addReflection, moveFigure } from '../transform';
+import { addReflection, moveFigure, thinStrokes } from '../transform';
 
 const D_SUBS = [
   {
     artKey: 'de-9',
-    marking: '9',
+    marking: 'DE9',
     rowCounts: [5, 4],
     pitch: 5.6,
     width: 35,
@@ -31,7 +31,7 @@ const D_SUBS = [
   },
   {
     artKey: 'da-15',
-    marking: '15',
+    marking: 'DA15',
     rowCounts: [8, 7],
     pitch: 4.1,
     width: 38,
@@ -49,7 +49,7 @@ const D_SUBS = [
   },
   {
     artKey: 'db-25',
-    marking: '25',
+    marking: 'DB25',
     rowCounts: [13, 12],
     pitch: 2.65,
     width: 38.5,
@@ -81,6 +81,10 @@ function defineDin(
   keyPaths: readonly string[] = [],
 ): ArtDefinition {
   const faceRadius = radius + 5;
+  const drawPattern = (isFemale: boolean): Figure => [
+    drawContacts(points, radius / 6.4, isFemale),
+    drawBlades(keyPaths, isFemale),
+  ];
   return {
     drawSide: (isFemale) => [
       isFemale
@@ -89,15 +93,19 @@ function defineDin(
             drawOutline(traceBarrel(8, 26, radius - 2.5), traceBarrel(26, 62, radius, 3)),
             drawHiddenPins(12, 26, radius > 10 ? 3 : 2, 4.4),
           ],
-      drawText(points.length, 37),
-      drawDetail(traceRibs([47, 51, 55], radius - 4)),
+      thinStrokes(
+        drawEmblem(
+          [drawDetail(traceRing(13.5)), drawPattern(isFemale)],
+          isFemale ? 40 : 44,
+          radius / 17.5,
+        ),
+      ),
       drawCollaredBoot(62, radius - 2.5),
     ],
     drawFace: (isFemale) => [
       drawOutline(traceRing(faceRadius), `M17.5 ${20.3 - faceRadius}v1.5a2.5 2.5 0 0 0 5 0v-1.5`),
       isFemale ? drawDetail(traceRing(faceRadius + 2.5)) : [],
-      drawContacts(points, radius / 6.4, isFemale),
-      drawBlades(keyPaths, isFemale),
+      drawPattern(isFemale),
     ],
   };
 }
@@ -130,7 +138,7 @@ function drawEdacFace(
 export const MULTIPIN_ART: ArtFamily = {
   ...defineVariants(D_SUBS, (dSub) => ({
     [dSub.artKey]: {
-      drawSide: (isFemale) => drawHoodSide(dSub.marking, dSub.hoodRadius, isFemale),
+      drawSide: (isFemale) => drawHoodSide([dSub.marking], dSub.hoodRadius, isFemale),
       drawFace: (isFemale) => drawDSubFace(dSub, isFemale),
     },
   })),
@@ -159,15 +167,15 @@ export const MULTIPIN_ART: ArtFamily = {
     [`edac-${block.contactCount}`]: {
       drawSide: (isFemale) => [
         drawOutline(
-          traceBarrel(9, 20, block.radius - 2.5),
+          traceBarrel(9, 20, block.radius + (isFemale ? 1 : -2.5)),
           traceBarrel(20, 56, block.radius, 2),
           traceBarrel(56, 64, 9.5, 1),
         ),
         isFemale
           ? drawDetail(traceBarrel(9, 20, 2.5))
           : [drawSolid(traceBarrel(2.5, 20, 1.4)), drawHiddenPins(12, 20, 2, block.radius)],
-        addReflection(drawDetail(`M20 ${24.5 - block.radius}h36M56 15h8`)),
-        drawText(block.contactCount, 38),
+        addReflection(drawDetail(`M20 ${23.2 - block.radius}h36M56 15h8`)),
+        drawTextLines(['EDAC', block.contactCount], 38, 6),
         drawCollaredBoot(64, 7),
       ],
       drawFace: (isFemale) => drawEdacFace(block, isFemale),

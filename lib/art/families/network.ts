@@ -1,6 +1,7 @@
 import type { ArtDefinition, ArtFamily } from '../definition';
 import { drawCollaredBoot, drawJacketEnd, drawWires } from '../parts/cable';
-import { drawPanelFace, drawPanelSide, drawPushTabFace, drawPushTabSide } from '../parts/panel';
+import { drawEmblem, drawText } from '../parts/lettering';
+import { definePanel, drawLatchingWell } from '../parts/panel';
 import { drawKnurl } from '../parts/shells';
 import {
   drawDetail,
@@ -51,16 +52,21 @@ function drawSocketOpening(bladeCount: number, width: number): Figure {
   );
 }
 
-function defineTelephonePlug(bladeCount: number): ArtDefinition {
+function drawRj45Emblem(x: number): Figure {
+  return drawEmblem(drawDetail(traceModularOutline(27)), x, 0.55);
+}
+
+function defineTelephonePlug(marking: string, bladeCount: number): ArtDefinition {
   return {
     drawSide: (isFemale) => [
       isFemale
         ? [
             drawOutline(traceBarrel(12, 48, 12, 2), traceRibs([18], 12)),
-            thinStrokes(moveFigure(scaleFigure(drawSocketOpening(bladeCount, 21), 0.8), 13, 0.5)),
+            thinStrokes(drawEmblem(drawSocketOpening(bladeCount, 21), 33, 0.8)),
           ]
         : moveFigure(drawPlugSide(36), 12, 0),
       drawJacketEnd(48),
+      drawText(marking, 65, 8, 7),
     ],
     drawFace: (isFemale) =>
       isFemale
@@ -112,7 +118,7 @@ export const NETWORK_ART: ArtFamily = {
           'M26 8 15 2.5h-4v3M12 32v3.5l6-3.5',
           traceBarrel(28, 48, 14, 1),
         ),
-        thinStrokes(moveFigure(scaleFigure(drawOutline(traceModularOutline(27)), 0.55), -3.5, 0.5)),
+        drawRj45Emblem(16.5),
         repeatAtRows([drawSolid(traceBarrel(33, 40, 1.4)), drawDetail('M40 20h8')], ys),
         drawWires(48, ys),
       ];
@@ -122,8 +128,8 @@ export const NETWORK_ART: ArtFamily = {
       drawSocketOpening(8, 27),
     ],
   },
-  rj11: defineTelephonePlug(4),
-  rj12: defineTelephonePlug(6),
+  rj11: defineTelephonePlug('RJ11', 4),
+  rj12: defineTelephonePlug('RJ12', 6),
   ethercon: {
     drawSide: () => [
       drawOutline(
@@ -133,7 +139,7 @@ export const NETWORK_ART: ArtFamily = {
         'M19 7v4h7V7',
       ),
       drawSolid(traceRect(6, 23, 5, 4)),
-      drawDetail('M38 14h14M38 20h14M38 26h14'),
+      drawRj45Emblem(45),
       drawCollaredBoot(58, 12),
     ],
     drawFace: () => [
@@ -142,16 +148,11 @@ export const NETWORK_ART: ArtFamily = {
       thinStrokes(moveFigure(scaleFigure(drawPlugFace(8, 27), 0.72), 0, -0.5)),
     ],
   },
-  'ethercon-panel': {
-    drawSide: () => [
-      drawPanelSide(11, 4),
-      drawPushTabSide(),
-      thinStrokes(moveFigure(scaleFigure(drawOutline(traceModularOutline(27)), 0.52), 15, 0.5)),
-    ],
-    drawFace: () => [
-      drawPanelFace(),
-      drawPushTabFace(),
+  'ethercon-panel': definePanel({
+    wireCount: 8,
+    drawMouth: () => [
+      drawLatchingWell(),
       thinStrokes(moveFigure(scaleFigure(drawSocketOpening(8, 27), 0.76), 0, 0.6)),
     ],
-  },
+  }),
 };

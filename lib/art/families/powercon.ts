@@ -2,55 +2,49 @@ import { defineVariants } from '../definition';
 import type { ArtFamily } from '../definition';
 import { drawCollaredBoot } from '../parts/cable';
 import { drawCurvedBlades } from '../parts/contacts';
-import { drawText } from '../parts/lettering';
-import { drawPanelFace, drawPanelSide } from '../parts/panel';
+import { drawText, drawTextLines } from '../parts/lettering';
+import { definePanel } from '../parts/panel';
 import { drawHiddenPins, drawKnurl } from '../parts/shells';
-import {
-  drawTwistLockFace,
-  drawTwistLockPanelFace,
-  drawTwistLockPanelSide,
-  drawTwistLockSide,
-} from '../parts/twistLock';
+import { drawTwistLockFace, drawTwistLockSide, drawTwistLockWell } from '../parts/twistLock';
 import { drawDetail, drawOutline, drawSolid, traceBarrel, traceRibs, traceRing } from '../shapes';
 import type { Figure } from '../shapes';
 import { scaleFigure } from '../transform';
 
 const KEYINGS = [
-  { name: 'blue', marking: 'IN', radius: 13, keyDegrees: 35 },
-  { name: 'grey', marking: 'OUT', radius: 13, keyDegrees: -35 },
-  { name: '32', marking: '32', radius: 16, keyDegrees: 0 },
+  { name: 'blue', marking: 'IN', colour: 'BLUE', radius: 13, keyDegrees: 35 },
+  { name: 'grey', marking: 'OUT', colour: 'GREY', radius: 13, keyDegrees: -35 },
+  { name: '32', marking: '32A', radius: 16, keyDegrees: 0 },
 ];
 
-function drawTrue1Nose(right: number, isFemale: boolean): Figure {
-  const left = right - 15;
+function drawTrue1Nose(isFemale: boolean): Figure {
   return isFemale
-    ? [
-        drawOutline(traceBarrel(left, right, 8, 1)),
-        drawDetail(traceRibs([left + 4], 8), traceBarrel(left + 4, right - 3, 1.5)),
-      ]
-    : [drawOutline(traceBarrel(left, right, 10.5, 1)), drawHiddenPins(left + 3.5, right)];
+    ? [drawOutline(traceBarrel(5, 20, 7.5, 1)), drawDetail(traceRibs([9], 7.5))]
+    : [drawOutline(traceBarrel(3, 20, 10.5, 1)), drawHiddenPins(7, 20)];
 }
 
 export const POWERCON_ART: ArtFamily = {
-  ...defineVariants(KEYINGS, ({ name, marking, radius, keyDegrees }) => ({
+  ...defineVariants(KEYINGS, ({ name, marking, colour, radius, keyDegrees }) => ({
     [`powercon-${name}`]: {
-      drawSide: () => drawTwistLockSide(marking, radius),
+      drawSide: () => [
+        drawTwistLockSide(radius),
+        colour ? drawTextLines([marking, colour], 41) : drawText(marking, 41),
+      ],
       drawFace: () => [
         drawTwistLockFace(radius / 2 + 8, keyDegrees),
         drawDetail(traceRing(radius / 2 + 5)),
         drawText(marking, 20, 20, 6.5),
       ],
     },
-    [`powercon-${name}-panel`]: {
-      drawSide: () => drawTwistLockPanelSide(marking, 3, radius / 2 + 4),
-      drawFace: () => drawTwistLockPanelFace(marking, -keyDegrees),
-    },
+    [`powercon-${name}-panel`]: definePanel({
+      wireCount: 3,
+      drawMouth: () => [drawTwistLockWell(keyDegrees), drawText(marking, 20, 20, 7)],
+    }),
   })),
   'powercon-true1': {
     drawSide: (isFemale) => [
-      drawTrue1Nose(20, isFemale),
+      drawTrue1Nose(isFemale),
       drawOutline(traceBarrel(20, 52, 12.5, 2), 'M20 7.5h-7V4.5h19l3-2h10l4 5'),
-      drawText('T1', 36),
+      drawText('TRUE1', 36, 20, 6),
       drawKnurl(52, 62, 12),
       drawCollaredBoot(62, 10),
     ],
@@ -61,12 +55,11 @@ export const POWERCON_ART: ArtFamily = {
       drawCurvedBlades(isFemale),
     ],
   },
-  'powercon-true1-panel': {
-    drawSide: (isFemale) => [drawPanelSide(11, 3), drawTrue1Nose(20, isFemale), drawText('T1', 35)],
-    drawFace: (isFemale) => [
-      drawPanelFace(),
+  'powercon-true1-panel': definePanel({
+    wireCount: 3,
+    drawMouth: (isFemale) => [
       drawOutline(traceRing(13)),
-      scaleFigure(drawCurvedBlades(isFemale), 0.9),
+      scaleFigure(drawCurvedBlades(isFemale), 0.95),
     ],
-  },
+  }),
 };

@@ -1,14 +1,11 @@
 import type { ArtFamily } from '../definition';
 import { drawCollaredBoot } from '../parts/cable';
 import { drawCentreContact } from '../parts/contacts';
-import { drawPanelFace, drawPanelSide } from '../parts/panel';
+import { drawText } from '../parts/lettering';
+import { definePanel } from '../parts/panel';
 import { drawDetail, drawOutline, traceBarrel, traceRibs, traceRing } from '../shapes';
 import type { Figure } from '../shapes';
 import { rotateFigure } from '../transform';
-
-function drawSocketBarrel(right: number): Figure {
-  return drawOutline(traceBarrel(right - 14, right, 6.5), traceBarrel(right - 16, right - 14, 4));
-}
 
 function drawSocketFace(): Figure {
   return [drawOutline(traceRing(9.5)), drawDetail(traceRing(7)), drawCentreContact(2.6, true)];
@@ -26,10 +23,10 @@ export const RCA_ART: ArtFamily = {
   rca: {
     drawSide: (isFemale) => [
       isFemale
-        ? drawSocketBarrel(32)
+        ? drawOutline(traceBarrel(16, 32, 6.5), traceBarrel(14, 16, 4))
         : drawOutline('M20 17.6H8.4a2.4 2.4 0 0 0 0 4.8H20M20 20h7', traceBarrel(20, 32, 8, 1)),
       drawOutline(traceBarrel(32, 62, 10, 2)),
-      drawDetail(traceRibs([38, 41.5], 10)),
+      isFemale ? drawText('RCA', 47, 20, 7) : drawDetail(traceRibs([38, 41.5], 10)),
       drawCollaredBoot(62, 9),
     ],
     drawFace: (isFemale) => [
@@ -37,8 +34,5 @@ export const RCA_ART: ArtFamily = {
       isFemale ? drawSocketFace() : drawPlugFace(),
     ],
   },
-  'rca-panel': {
-    drawSide: () => [drawPanelSide(8, 2), drawSocketBarrel(20)],
-    drawFace: () => [drawPanelFace(), drawSocketFace()],
-  },
+  'rca-panel': definePanel({ wireCount: 2, marking: 'RCA', drawMouth: drawSocketFace }),
 };

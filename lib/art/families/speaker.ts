@@ -1,15 +1,10 @@
 import { defineVariants } from '../definition';
 import type { ArtFamily } from '../definition';
 import { drawCollaredBoot, drawWires } from '../parts/cable';
-import { drawText } from '../parts/lettering';
+import { drawText, drawTextLines } from '../parts/lettering';
+import { definePanel } from '../parts/panel';
 import { drawKnurl } from '../parts/shells';
-import {
-  drawTwistLockFace,
-  drawTwistLockPanelFace,
-  drawTwistLockPanelSide,
-  drawTwistLockSide,
-  drawTwistLockWell,
-} from '../parts/twistLock';
+import { drawTwistLockFace, drawTwistLockSide, drawTwistLockWell } from '../parts/twistLock';
 import {
   drawDashed,
   drawDetail,
@@ -36,22 +31,30 @@ function drawBananaTip(): Figure {
   return [0, 90, 180, 270].map((degrees) => rotateFigure(leaf, degrees));
 }
 
+function drawSpeakonWell(poleCount: number): Figure {
+  return [drawTwistLockWell(), drawOutline(traceRing(7)), drawText(poleCount, 20, 20, 7)];
+}
+
 export const SPEAKER_ART: ArtFamily = {
   ...defineVariants([2, 4, 8], (poleCount) => {
-    const isLarge = poleCount === 8;
+    const radius = poleCount === 8 ? 16.2 : 13;
     return {
       [`speakon-nl${poleCount}`]: {
-        drawSide: () => drawTwistLockSide(poleCount, isLarge ? 16.5 : 13),
+        drawSide: () => [
+          drawTwistLockSide(radius),
+          addReflection(drawDetail(`M30 ${24.5 - radius}h22`)),
+          drawText(`NL${poleCount}`, 41),
+        ],
         drawFace: () => [
-          drawTwistLockFace(isLarge ? 16 : 13),
-          drawDetail(traceRing(isLarge ? 11 : 8)),
+          drawTwistLockFace(radius),
+          drawDetail(traceRing(radius - 5)),
           drawText(poleCount, 20),
         ],
       },
-      [`speakon-nl${poleCount}-panel`]: {
-        drawSide: () => drawTwistLockPanelSide(poleCount, poleCount, isLarge ? 12.5 : 10.5),
-        drawFace: () => drawTwistLockPanelFace(poleCount),
-      },
+      [`speakon-nl${poleCount}-panel`]: definePanel({
+        wireCount: poleCount,
+        drawMouth: () => drawSpeakonWell(poleCount),
+      }),
     };
   }),
   ...defineVariants([4, 8], (poleCount) => {
@@ -61,11 +64,11 @@ export const SPEAKER_ART: ArtFamily = {
         drawSide: () => [
           drawOutline(traceBarrel(5, 48, radius, 2), traceRibs([26], radius)),
           drawDashed('M26 15.5H10v9h16'),
-          drawText(poleCount, 37, 20, 9),
+          drawTextLines(['NLT', poleCount], 37, 6),
           drawKnurl(48, 58, radius),
           drawCollaredBoot(58, radius - 2),
         ],
-        drawFace: () => [drawOutline(traceRing(radius / 2 + 9.5)), drawTwistLockWell(poleCount)],
+        drawFace: () => [drawOutline(traceRing(radius / 2 + 9.5)), drawSpeakonWell(poleCount)],
       },
     };
   }),

@@ -3,7 +3,7 @@ import type { ArtFamily } from '../definition';
 import { drawBoot, drawCollaredBoot } from '../parts/cable';
 import { drawContacts, layOutArc } from '../parts/contacts';
 import { drawText } from '../parts/lettering';
-import { drawPanelFace, drawPanelSide, drawPushTabFace, drawPushTabSide } from '../parts/panel';
+import { definePanel, drawLatchingWell } from '../parts/panel';
 import {
   drawDashed,
   drawDetail,
@@ -23,6 +23,8 @@ const INSERTS = [
   { poleCount: 6, stepDegrees: 56, arcRadius: 8.4, pinRadius: 1.6 },
   { poleCount: 7, stepDegrees: 48, arcRadius: 8.4, pinRadius: 1.6 },
 ];
+
+const MALE_KEY = 'M17.5 7.3v3.2h5V7.3';
 
 type Insert = (typeof INSERTS)[number];
 
@@ -62,7 +64,7 @@ function drawCableSide(poleCount: number, isFemale: boolean): Figure {
 function drawCableShellFace(isFemale: boolean): Figure {
   return isFemale
     ? drawOutline(traceRing(16), 'M17 4.3V1.5h6v2.8M17.5 4.5V10h5V4.5')
-    : [drawOutline(traceRing(16)), drawDetail(traceRing(13), 'M17.5 7.3v3.2h5V7.3')];
+    : [drawOutline(traceRing(16)), drawDetail(traceRing(13), MALE_KEY)];
 }
 
 function drawMiniSide(poleCount: number, isFemale: boolean): Figure {
@@ -90,36 +92,24 @@ export const XLR_ART: ArtFamily = {
       drawSide: (isFemale) => drawCableSide(insert.poleCount, isFemale),
       drawFace: (isFemale) => [drawCableShellFace(isFemale), drawInsert(insert, isFemale)],
     },
-    [`xlr-${insert.poleCount}-panel`]: {
-      drawSide: (isFemale) => [
-        drawPanelSide(11, insert.poleCount),
-        isFemale
-          ? drawPushTabSide()
-          : [drawOutline(traceBarrel(16, 20, 11)), drawDashed('M27 13h19M27 27h19')],
-        drawText(insert.poleCount, 35),
-      ],
-      drawFace: (isFemale) => [
-        drawPanelFace(),
-        isFemale ? drawPushTabFace() : drawOutline(traceRing(13), 'M17.5 7.3v3.2h5V7.3'),
+    [`xlr-${insert.poleCount}-panel`]: definePanel({
+      wireCount: insert.poleCount,
+      drawMouth: (isFemale) => [
+        isFemale ? drawLatchingWell() : drawOutline(traceRing(13), MALE_KEY),
         scaleFigure(drawInsert(insert, isFemale), 0.92),
       ],
-    },
+    }),
   })),
-  'xlr-combo-panel': {
-    drawSide: () => [
-      drawPanelSide(12, 4),
-      drawPushTabSide(),
-      drawDetail('M24 16.5h12l2 1.5 3-1 2.5 3-2.5 3-3-1-2 1.5H24M31 16.5v7'),
-    ],
-    drawFace: () => [
-      drawPanelFace(),
-      drawPushTabFace(),
+  'xlr-combo-panel': definePanel({
+    wireCount: 3,
+    drawMouth: () => [
+      drawLatchingWell(),
       drawOutline(traceRing(4.6)),
       [-100, 0, 100].map((degrees) =>
         rotateFigure(drawDetail('M18 24.3V28a2 2 0 0 0 4 0v-3.7'), degrees),
       ),
     ],
-  },
+  }),
   ...defineVariants([3, 4, 5], (poleCount) => ({
     [`mini-xlr-${poleCount}`]: {
       drawSide: (isFemale) => drawMiniSide(poleCount, isFemale),

@@ -2,6 +2,7 @@
 import {
   AXIS,
   drawDetail,
+  drawHairline,
   drawOutline,
   markCollar,
   markJacket,
@@ -52,6 +53,11 @@ export function drawJacketEnd(left = STRIP_X): Figure {
   return [drawCable(left), markCollar(traceBarrel(78, 85, 5, 1))];
 }
 
+function selectWirePen(wireCount: number): typeof drawOutline {
+  if (wireCount <= 3) return drawOutline;
+  return wireCount <= 6 ? drawDetail : drawHairline;
+}
+
 /** Single wires that run from (`left`, each y) into a stripped jacket. */
 export function drawWires(left: number, ys: readonly number[]): Figure {
   const middleX = (left + STRIP_X) / 2;
@@ -59,5 +65,5 @@ export function drawWires(left: number, ys: readonly number[]): Figure {
     const entryY = AXIS + (y - AXIS) / 7;
     return `M${left} ${y}C${middleX} ${y} ${middleX} ${entryY} ${STRIP_X} ${entryY}`;
   });
-  return [ys.length > 4 ? drawDetail(...wires) : drawOutline(...wires), drawJacketEnd()];
+  return [selectWirePen(ys.length)(...wires), drawJacketEnd()];
 }

@@ -1,14 +1,6 @@
-import {
-  drawDetail,
-  drawOutline,
-  drawSolid,
-  spaceEvenly,
-  traceBarrel,
-  traceFrame,
-  traceRing,
-} from '../shapes';
+import { drawOutline, spaceEvenly, traceBarrel } from '../shapes';
 import type { Figure } from '../shapes';
-import { moveFigure, repeatAtRows, scaleFigure, thinStrokes } from '../transform';
+import { moveFigure, repeatAtRows, rotateFigure, scaleFigure, thinStrokes } from '../transform';
 import { drawWires } from './cable';
 import { drawText } from './lettering';
 
@@ -32,8 +24,13 @@ export function drawFerrulesSide(conductorCount: number): Figure {
   ];
 }
 
-export function drawFerruleFace(): Figure {
-  return [drawOutline(traceRing(12)), drawDetail(traceRing(8)), drawSolid(traceFrame(7, 7, 1.5))];
+/** Seen end-on, a ferrule is only a ring, so the face shows ferrules upright. */
+export function drawFerrulesFace(conductorCount: number): Figure {
+  const drawnCount = Math.min(conductorCount, 3);
+  return rotateFigure(
+    repeatAtRows(moveFigure(drawFerrule(), -4, 0), spaceEvenly(drawnCount, 11.5)),
+    90,
+  );
 }
 
 /** A small ferrule above the boot, for a connector whose shell hides its terminals. */

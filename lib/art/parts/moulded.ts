@@ -1,10 +1,11 @@
 // The flat, moulded ends of bought display and USB leads, seen from above.
 import type { ArtDefinition } from '../definition';
-import { drawDetail, drawOutline, traceBarrel, traceFrame, traceRibs, traceRing } from '../shapes';
+import { drawDetail, drawOutline, FACE_WIDTH, traceBarrel, traceFrame, traceRibs } from '../shapes';
 import type { Figure } from '../shapes';
-import { measureRadius, moveFigure, scaleFigure, thinStrokes } from '../transform';
+import { measureRadius, mirrorFigure, scaleFigure, thinStrokes } from '../transform';
 import { drawCollaredBoot } from './cable';
-import { drawFlangeSide, drawPanelFace } from './panel';
+import { drawEmblem } from './lettering';
+import { definePanel } from './panel';
 
 export interface MouldedPlug {
   bodyRadius: number;
@@ -17,12 +18,8 @@ export interface MouldedPlug {
 }
 
 function drawMouth(plug: MouldedPlug, isFemale: boolean): Figure {
-  return [drawOutline(plug.mouthPath), plug.drawInsert(isFemale)];
-}
-
-/** These plugs look alike from above, so each body bears the shape of its mouth. */
-function drawEmblem(plug: MouldedPlug, isFemale: boolean, x: number): Figure {
-  return thinStrokes(moveFigure(scaleFigure(drawMouth(plug, isFemale), 0.66), x - 20, 0));
+  const shell = drawOutline(plug.mouthPath);
+  return [isFemale ? mirrorFigure(shell, FACE_WIDTH) : shell, plug.drawInsert(isFemale)];
 }
 
 export function defineMouldedPlug(plug: MouldedPlug): ArtDefinition {
@@ -35,7 +32,7 @@ export function defineMouldedPlug(plug: MouldedPlug): ArtDefinition {
             drawDetail(traceRibs([19], bodyRadius + 1)),
           ]
         : [plug.drawShell(), drawOutline(traceBarrel(26, 62, bodyRadius, 4))],
-      drawEmblem(plug, isFemale, isFemale ? 40 : 44),
+      thinStrokes(drawEmblem(drawMouth(plug, isFemale), isFemale ? 40 : 44, 0.72)),
       drawCollaredBoot(62, Math.min(8, bodyRadius - 3)),
     ],
     drawFace: (isFemale) => {
@@ -48,13 +45,5 @@ export function defineMouldedPlug(plug: MouldedPlug): ArtDefinition {
 }
 
 export function defineMouldedPanel(plug: MouldedPlug): ArtDefinition {
-  return {
-    drawSide: () => [
-      drawFlangeSide(),
-      drawOutline(traceBarrel(24, 62, 11, 1)),
-      drawEmblem(plug, true, 43),
-      drawCollaredBoot(62, 8),
-    ],
-    drawFace: () => [drawPanelFace(), drawOutline(traceRing(13.5)), drawEmblem(plug, true, 20)],
-  };
+  return definePanel({ drawMouth: () => scaleFigure(drawMouth(plug, true), 0.78) });
 }

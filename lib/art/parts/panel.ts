@@ -1,4 +1,5 @@
 // The D-size flange that every panel connector is mounted on.
+import type { ArtDefinition } from '../definition';
 import {
   drawDetail,
   drawOutline,
@@ -9,43 +10,49 @@ import {
   traceFrame,
 } from '../shapes';
 import type { Figure } from '../shapes';
-import { addReflection, repeatAtRows } from '../transform';
-import { drawWires } from './cable';
+import { anchorFigure, foreshortenFace, moveFigure, repeatAtRows } from '../transform';
+import { drawCollaredBoot, drawWires } from './cable';
+import { drawText } from './lettering';
 
-/** The flange at x 20 to 24, with its two screws. */
-export function drawFlangeSide(): Figure {
-  return [
-    drawOutline(traceBarrel(20, 24, 18.5, 1)),
-    addReflection([drawSolid('M20 2.6q-2.6 .2-2.6 2.4 0 2.2 2.6 2.4z'), drawOutline('M24 5h5')]),
-  ];
+interface PanelConnector {
+  /** Omitted for a feed-through, which takes a plug at the back instead of wires. */
+  wireCount?: number;
+  /** Printed on the flange of the face, and beside the cable in side view. */
+  marking?: string;
+  /** What is seen in the flange, within a radius of 13. */
+  drawMouth(isFemale: boolean): Figure;
 }
 
-/** The flange, the body behind it up to x 46, and a wire from each solder tag. */
-export function drawPanelSide(bodyRadius: number, wireCount: number): Figure {
-  const shownCount = Math.min(wireCount, 4);
-  const ys = spaceEvenly(shownCount, (bodyRadius * 1.9) / shownCount);
+function drawRear(wireCount: number | undefined): Figure {
+  if (wireCount === undefined) return [drawOutline('M47 13h15v14H47'), drawCollaredBoot(62, 7)];
+  const ys = spaceEvenly(wireCount, Math.min(7, 20 / wireCount));
   return [
-    drawFlangeSide(),
-    drawOutline(traceBarrel(24, 46, bodyRadius)),
-    repeatAtRows(drawDetail(traceBarrel(46, 52, 1.5)), ys),
+    repeatAtRows(drawSolid(traceBarrel(47, 52, Math.min(1.4, 5 / wireCount))), ys),
     drawWires(52, ys),
   ];
 }
 
-/** The release tab of a latching socket, in side view. */
-export function drawPushTabSide(): Figure {
-  return drawOutline(traceBarrel(16, 20, 11), 'M16 12H9L7 4h3l1.3 5H16');
-}
-
-/** Leaves room for a face of radius 13. */
-export function drawPanelFace(): Figure {
-  return [
+/** All flanges look alike edge-on, so the side view is turned far enough to show the mouth. */
+export function definePanel({ wireCount, marking, drawMouth }: PanelConnector): ArtDefinition {
+  const drawFlange = (isFemale: boolean): Figure => [
     drawOutline(traceFrame(33, 38, 3)),
     drawDetail(traceCircle(8, 5.5, 1.7), traceCircle(32, 34.5, 1.7)),
+    drawMouth(isFemale),
   ];
+  return {
+    drawSide: (isFemale) => [
+      moveFigure(anchorFigure(foreshortenFace(drawFlange(isFemale), 0.85)), -3, 0),
+      drawOutline(
+        'M28.5 1H32a2.5 2.5 0 0 1 2.5 2.5v33A2.5 2.5 0 0 1 32 39h-3.5M34.5 8H43c6 0 6 24 0 24h-8.5',
+      ),
+      drawRear(wireCount),
+      marking ? drawText(marking, 75, 6, 7) : [],
+    ],
+    drawFace: (isFemale) => [drawFlange(isFemale), marking ? drawText(marking, 17, 34.7, 4.4) : []],
+  };
 }
 
 /** The well of a latching socket, with its release tab at the top. */
-export function drawPushTabFace(): Figure {
+export function drawLatchingWell(): Figure {
   return [drawOutline('M15 8A13 13 0 1 0 25 8'), drawSolid('M15.5 3.8h9v4.4l-2 1.8h-5l-2-1.8z')];
 }
