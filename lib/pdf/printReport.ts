@@ -9,7 +9,7 @@ import {
   composeShortReport,
   hasCover,
 } from '@/lib/report/composeReport';
-import { buildPageRule } from '@/lib/report/document';
+import { buildEngineCss } from '@/lib/report/document';
 import { getReportTitle } from '@/lib/report/exportSettings';
 import { renderCover } from '@/lib/report/firstPage';
 import type { Html } from '@/lib/report/html';
@@ -41,7 +41,7 @@ function createChapterPrinter(
   control: TaskControl,
 ): PrintChapter {
   const layout = getPageLayout(options.paper);
-  const css = buildPageRule(services.printer.engine, layout) + collectCss(options);
+  const css = buildEngineCss(services.printer.engine, layout) + collectCss(options);
   const photoCount = sumBy(chapters.flat(), countPhotos);
   let loadedPhotoCount = 0;
   let printedChapterCount = 0;

@@ -4,12 +4,17 @@ import type { Html } from './html';
 
 const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:";
 
-/** Chromium takes its margins only from `@page`. WebKit takes them from the printer, without it. */
-export function buildPageRule(engine: PrintEngine, { margins }: PageLayout): string {
+/**
+ * Chromium takes its margins only from `@page`, and WebKit only from the printer. Chromium would
+ * also lay the report out for a screen first, which nobody sees.
+ */
+export function buildEngineCss(engine: PrintEngine, { margins }: PageLayout): string {
+  if (engine === 'webkit') return '';
   const { top, right, bottom, left } = margins;
-  return engine === 'chromium'
-    ? `@page { margin: ${top}pt ${right}pt ${bottom}pt ${left}pt; }`
-    : '';
+  return `
+@page { margin: ${top}pt ${right}pt ${bottom}pt ${left}pt; }
+@media screen { body { display: none; } }
+`;
 }
 
 export function renderDocument(blocks: readonly Html[], css: string): string {

@@ -5,7 +5,7 @@
 export const REPORT_CSS = `
 * { box-sizing: border-box; margin: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-body { font: 12px/16px Inter, -apple-system, Roboto, "Segoe UI", Arial, sans-serif; color: #111; font-variant-ligatures: none; }
+body { font: 12px/16px Inter, -apple-system, Roboto, "Segoe UI", Arial, sans-serif; color: #111; font-variant-ligatures: none; text-rendering: geometricPrecision; }
 main { overflow-x: clip; overflow-wrap: anywhere; white-space: pre-line; }
 .new-page { break-before: page; }
 svg, img { display: block; max-width: 100%; }
@@ -43,7 +43,7 @@ h3 { font-size: 14px; line-height: 18px; }
 .ticks i { display: block; width: 14px; height: 14px; margin: auto; border: 1px solid #111; }
 .ticks svg { fill: none; stroke: #111; stroke-width: 2; }
 
-.ruler { width: 100%; font-size: 9px; fill: #111; text-rendering: geometricPrecision; }
+.ruler { width: 100%; font-size: 9px; fill: #111; }
 
 .photo-row { display: grid; gap: 12px; padding: 6px 0; break-inside: avoid; }
 .photo { position: relative; aspect-ratio: 3 / 2; background: #f3f3f3; }

@@ -17,6 +17,7 @@ import { checkProjectCables } from '@/lib/checks/checkProject';
 import { formatCount } from '@/lib/text/phrases';
 import { groupByCableSpec, sumCables } from '@/lib/totals/lengthTotals';
 import { formatLength } from '@/lib/units/length';
+import { flattenBlocks } from '../blocks';
 import { html } from '../html';
 import type { Content, Html } from '../html';
 import { renderDrawing } from '../parts/drawing';
@@ -24,20 +25,23 @@ import { renderRuler } from '../parts/ruler';
 import { renderTable } from '../parts/table';
 import type { TableColumn, TableRow } from '../parts/table';
 import { renderDetails, renderNotice } from '../parts/text';
-import { renderTickBoxes } from '../parts/tickBoxes';
 import type { ReportContext, SectionRenderer } from '../section';
 
 const DRAWING_WIDTH = 88;
 
 const COLUMNS: TableColumn[] = [
   { title: 'Label and place', width: 18 },
-  { title: 'Cut', width: 21 },
-  { title: 'End A', width: 21 },
-  { title: 'End B', width: 21 },
-  { title: 'Cut · Lbl · A · B · Test', width: 20 },
+  { title: 'Cut', width: 22 },
+  { title: 'End A', width: 23 },
+  { title: 'End B', width: 23 },
+  { title: 'Cut · Lbl · A · B · Test', width: 21 },
 ];
 
-const STEP_BOXES = renderTickBoxes(['Cut', 'Lbl', 'A', 'B', 'Test'].map((label) => ({ label })));
+// One path and one text run: five separate boxes a row make a long list print a third slower.
+const STEP_BOXES = html`<svg class="cables-steps">
+  <path d="M.5.5${'h14v14h-14zm20 0'.repeat(5)}" />
+  <text x="5 25.5 45 65 85" y="10">CLABT</text>
+</svg>`;
 
 const renderAlert = (text: string): Html => html`<small class="cables-alert">${text}</small>`;
 
@@ -99,6 +103,8 @@ function hasInchHeatshrink({ endA, endB }: Cable): boolean {
 export const cablesSection: SectionRenderer = {
   css: `
 .cables-cut { font-size: 17px; line-height: 22px; }
+.cables-steps { width: 96px; height: 16px; font-size: 7px; fill: #999; }
+.cables-steps path { fill: none; stroke: #111; }
 .cables-alert { font-weight: 700; color: #111; }
 `,
 
@@ -119,9 +125,11 @@ export const cablesSection: SectionRenderer = {
       title: formatCount(pieceCount, 'cable'),
       detail: formatLength(length, lengthUnit),
     };
-    return [
+    const blocks = flattenBlocks(
       renderTable({ columns: COLUMNS, groups, total, hasSingleHead: true }),
-      cables.some(hasInchHeatshrink) && renderRuler(options.paper),
-    ];
+    );
+    const ruler = cables.some(hasInchHeatshrink) && renderRuler(options.paper);
+    // The last row and the total stay with the ruler, so that it never has a page to itself.
+    return [blocks.slice(0, -2), html`<div class="keep">${blocks.slice(-2)}${ruler}</div>`];
   },
 };
