@@ -1,16 +1,13 @@
-import History from 'lucide-react-native/icons/history';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
-import { ErrorRefContext } from '@/components/ui/FieldMessage';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/screen/Screen';
 import type { ScreenProps } from '@/components/ui/screen/Screen';
-import { ScrollScreen } from '@/components/ui/screen/ScrollScreen';
 import type { FormController } from '@/hooks/forms/useRecordForm';
-import { useScrollToFirstError } from '@/hooks/forms/useScrollToFirstError';
 import { navigateBack } from '@/hooks/navigateBack';
+import { FormBody } from './FormBody';
 
 interface FormScreenProps extends Omit<ScreenProps, 'leading' | 'footer'> {
   form: FormController;
@@ -30,15 +27,9 @@ export function FormScreen({
   children,
   ...headerProps
 }: FormScreenProps): ReactElement {
-  const { scrollRef, contentRef, registerErrorView } = useScrollToFirstError(
-    form.failedSubmitCount,
-  );
-  const { draftOffer } = form;
   return (
-    <ScrollScreen
+    <Screen
       {...headerProps}
-      scrollRef={scrollRef}
-      contentRef={contentRef}
       leading={
         <IconButton
           icon={X}
@@ -53,18 +44,7 @@ export function FormScreen({
         </Columns>
       }
     >
-      {draftOffer ? (
-        <Notice
-          icon={History}
-          lead="Unsaved draft."
-          message="You left this form before saving it."
-          actions={[
-            { label: 'Discard draft', onPress: draftOffer.discard },
-            { label: 'Restore draft', onPress: draftOffer.restore },
-          ]}
-        />
-      ) : null}
-      <ErrorRefContext value={registerErrorView}>{children}</ErrorRefContext>
-    </ScrollScreen>
+      <FormBody form={form}>{children}</FormBody>
+    </Screen>
   );
 }

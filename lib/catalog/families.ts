@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { Catalog, Connector, ConnectorFamily } from './catalog';
 
 export interface ConnectorGroup {
@@ -12,10 +13,10 @@ export interface FamilyContents {
   groups: ConnectorGroup[];
 }
 
-/** Lists a family's ancestors from the root down, then the family itself. */
+/** Lists a family's parent, if any, then the family itself. Families nest one level deep. */
 export function listFamilyPath(familyId: string | null, catalog: Catalog): ConnectorFamily[] {
   const family = catalog.connectorFamilies.findById(familyId);
-  return family ? [...listFamilyPath(family.parentId, catalog), family] : [];
+  return family ? compact([catalog.connectorFamilies.findById(family.parentId), family]) : [];
 }
 
 export function findRootFamilyId(connector: Connector, catalog: Catalog): string | undefined {
@@ -40,6 +41,21 @@ export function listFamilyContents(familyId: string | null, catalog: Catalog): F
     steps: children.filter((family) => !family.isHeading),
     groups: groups.filter((group) => group.connectors.length > 0),
   };
+}
+
+/** Lists the connectors of a family and of its sub-families. */
+export function listFamilyConnectors(familyId: string, catalog: Catalog): Connector[] {
+  return catalog.connectors.all.filter(
+    (connector) =>
+      connector.familyId === familyId || findRootFamilyId(connector, catalog) === familyId,
+  );
+}
+
+/** Describes "XLR › Mini". */
+export function describeFamilyPath(familyId: string, catalog: Catalog): string {
+  return listFamilyPath(familyId, catalog)
+    .map((family) => family.name)
+    .join(' › ');
 }
 
 /** A coax cable connector is bought to fit one particular cable, so it is totalled per cable. */

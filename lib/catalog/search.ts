@@ -1,10 +1,12 @@
 import type { CableSpec, Catalog, Connector } from './catalog';
 import { listFamilyPath } from './families';
+import { memoizeByCatalog } from './memoizeByCatalog';
 import {
   joinTokens,
   listCableSpellings,
   listConnectorSpellings,
   listNames,
+  normalizeName,
   tokenizeName,
   toSpellingKey,
 } from './spellings';
@@ -41,15 +43,14 @@ function createSearch<Entry>(
   listEntries: (catalog: Catalog) => readonly Entry[],
   getTerms: (entry: Entry, catalog: Catalog) => SearchTerms,
 ): (query: string, catalog: Catalog) => Entry[] {
-  const indexes = new WeakMap<Catalog, ({ entry: Entry } & SearchTerms)[]>();
+  const getIndex = memoizeByCatalog((catalog) =>
+    listEntries(catalog).map((entry) => ({ entry, ...getTerms(entry, catalog) })),
+  );
   return (query, catalog) => {
     const phrase = toSpellingKey(query);
     if (phrase === '') return query.trim() === '' ? [...listEntries(catalog)] : [];
-    const index =
-      indexes.get(catalog) ??
-      listEntries(catalog).map((entry) => ({ entry, ...getTerms(entry, catalog) }));
-    indexes.set(catalog, index);
-    const words = query.split(/\s+/).map(toSpellingKey);
+    const index = getIndex(catalog);
+    const words = normalizeName(query).split(/\s+/).map(toSpellingKey);
     const matches = [
       ...index.filter(({ exactKeys }) => exactKeys.has(phrase)),
       ...index.filter(({ ownText }) => ownText.includes(` ${phrase}`)),

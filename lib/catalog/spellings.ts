@@ -5,7 +5,7 @@ import { getGenderLabel, insertGenderWord } from './wording';
 
 export interface ConnectorSpelling {
   text: string;
-  /** Null when `text` names no gender. */
+  /** Null when `text` leaves the gender open. */
   gender: Gender | null;
 }
 
@@ -15,15 +15,19 @@ const NEMA_GENDER_LETTERS: Record<Gender, string[]> = { m: ['p'], f: ['r'], none
 /** A number with its point or slash ("3.81", "1/4"), or a run of letters. */
 const TOKEN = /\d+(?:[./]\d+)*|\p{L}+/gu;
 
-/** Splits text into lower-case words and numbers: "RJ-45" and "rj45" both give "rj", "45". */
-export function tokenizeName(text: string): string[] {
-  const normalized = foldText(text.normalize('NFKC'))
+/** Folds case, symbols and decimal commas, and drops the unit of a size in inches. */
+export function normalizeName(text: string): string {
+  return foldText(text.normalize('NFKC'))
     .replaceAll('⁄', '/')
     .replaceAll('×', 'x')
     .replace(/ω|ohms/g, 'ohm')
     .replace(/(\d),(\d)/g, '$1.$2')
     .replace(/(\d) ?(?:inch|in)\b/g, '$1 ');
-  return normalized.match(TOKEN) ?? [];
+}
+
+/** Splits text into lower-case words and numbers: "RJ-45" and "rj45" both give "rj", "45". */
+export function tokenizeName(text: string): string[] {
+  return normalizeName(text).match(TOKEN) ?? [];
 }
 
 /** Joins tokens without spaces, except between two numbers, which must not merge into one. */
@@ -50,10 +54,16 @@ function listGenderWords(connector: Connector, gender: Gender): string[] {
   return [...new Set([label, ...GENDER_WORDS[gender], ...letters])];
 }
 
+/** A name alone means the sole gender, or for a Euroblock the ordinary plug. */
+function findImpliedGender({ genders, genderWording }: Connector): Gender | null {
+  const [firstGender = null] = genders;
+  return genders.length === 1 || genderWording === 'euroblock' ? firstGender : null;
+}
+
 /** Lists each name alone and with each word for a gender: "XLR", "XLR female", "XLR f". */
 export function listConnectorSpellings(connector: Connector): ConnectorSpelling[] {
   return listNames(connector).flatMap((name) => [
-    { text: name, gender: null },
+    { text: name, gender: findImpliedGender(connector) },
     ...connector.genders.flatMap((gender) =>
       listGenderWords(connector, gender).map((word) => ({
         text: insertGenderWord(name, word),

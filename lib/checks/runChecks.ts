@@ -1,9 +1,8 @@
 // Checks on the run as a whole: its length, its route and its label.
-import { round } from 'es-toolkit';
 import { formatLabel } from '@/lib/cables/labels';
 import { isAnalogueAudio } from '@/lib/catalog/cableKinds';
-import { fromMicrometres, toMicrometres } from '@/lib/units/length';
-import type { ProjectUnit } from '@/lib/units/length';
+import { describeRunLimit, exceedsRunLimit } from '@/lib/catalog/runLimit';
+import { toMicrometres } from '@/lib/units/length';
 import type { CableCheck, CableFacts, EndFacts } from './rule';
 
 const CATEGORY_CHANNEL_LIMIT = toMicrometres(100, 'm');
@@ -11,16 +10,9 @@ const CATEGORY_LINK_LIMIT = toMicrometres(90, 'm');
 const RS_232_LIMIT = toMicrometres(50, 'ft');
 const UNBALANCED_LIMIT = toMicrometres(6, 'm');
 
-function roundLimit(limit: number, unit: ProjectUnit): number {
-  const value = fromMicrometres(limit, unit);
-  return round(value, value < 9 ? 1 : 0);
-}
-
-/** A limit is stated in both units, and the longer applies: a 25 ft lead passes "7.5 m (25 ft)". */
 function checkLength({ cable }: CableFacts, limit: number, consequence: string): string | null {
-  const feet = roundLimit(limit, 'ft');
-  if ((cable.lengthEach ?? 0) <= Math.max(limit, toMicrometres(feet, 'ft'))) return null;
-  return `Over ${roundLimit(limit, 'm')} m (${feet} ft): ${consequence}`;
+  if (cable.lengthEach === null || !exceedsRunLimit(cable.lengthEach, limit)) return null;
+  return `Over ${describeRunLimit(limit)}, ${consequence}`;
 }
 
 function isUnbalancedEnd({ connector, rootFamilyId }: EndFacts): boolean {
@@ -34,7 +26,7 @@ export const checkCategoryChannelLength: CableCheck = (facts) => {
 
 export const checkCategoryLinkLength: CableCheck = (facts) => {
   if (facts.cableType?.id !== 'category' || checkCategoryChannelLength(facts)) return null;
-  return checkLength(facts, CATEGORY_LINK_LIMIT, 'leaves little for patch cords');
+  return checkLength(facts, CATEGORY_LINK_LIMIT, 'which leaves little for patch cords');
 };
 
 export const checkRunLength: CableCheck = (facts) => {

@@ -11,7 +11,8 @@ import type { Pinout } from './pinouts';
 type WiredCable = Pick<CableDesign, 'cableSpecId' | 'endA' | 'endB'>;
 
 const TS_IDS = ['jack-6.35-ts', 'jack-6.35-ts-right-angle', 'jack-3.5-ts'];
-const MINI_TRS_IDS = ['jack-3.5-trs', 'jack-3.5-trs-locking'];
+// The locking mini jack is left out: it serves radio packs, whose makers wire it differently.
+const MINI_TRS_ID = 'jack-3.5-trs';
 const FULL_TRS_IDS = [
   'jack-6.35-trs',
   'jack-6.35-trs-right-angle',
@@ -42,17 +43,15 @@ function getWiringKey({ kind, connectorId }: CableEnd): string {
 
 function findTrsPinout(end: CableEnd, farEnd: CableEnd, spec: CableSpec): Pinout | undefined {
   const [key, farKey] = [getWiringKey(end), getWiringKey(farEnd)];
-  // Locking mini jacks serve radio microphone packs, whose makers wire them differently.
-  if ([key, farKey].includes('jack-3.5-trs-locking')) return undefined;
-  const isMini = MINI_TRS_IDS.includes(key);
-  const isFarTrs = [...MINI_TRS_IDS, ...FULL_TRS_IDS].includes(farKey);
+  const isMini = key === MINI_TRS_ID;
+  const isFarTrs = [MINI_TRS_ID, ...FULL_TRS_IDS].includes(farKey);
   const isSplit =
     farEnd.connectorCount === end.connectorCount * 2 &&
     ['rca', 'xlr-3', ...TS_IDS].includes(farKey);
   if (isSplit && isMini) return PINOUTS.trsStereo;
   // One large TRS to two XLRs may equally be a balanced splitter.
   if (isSplit) return farKey === 'xlr-3' ? undefined : PINOUTS.trsSplit;
-  const hasMiniEnd = isMini || MINI_TRS_IDS.includes(farKey);
+  const hasMiniEnd = isMini || farKey === MINI_TRS_ID;
   if (spec.id === 'line-stereo' || (isFarTrs && hasMiniEnd)) return PINOUTS.trsStereo;
   const isFarBalanced = isFarTrs || ['xlr-3', 'euroblock', 'ferrule', 'db-25'].includes(farKey);
   return !isMini && isFarBalanced ? PINOUTS.trsBalanced : undefined;
@@ -60,11 +59,12 @@ function findTrsPinout(end: CableEnd, farEnd: CableEnd, spec: CableSpec): Pinout
 
 function findAnaloguePinout(end: CableEnd, farEnd: CableEnd, spec: CableSpec): Pinout | undefined {
   const key = getWiringKey(end);
-  if (key === 'xlr-3') return PINOUTS.xlrAudio;
-  if (key === 'euroblock') return PINOUTS.euroblockAudio;
+  // XLR 3 to XLR 5 is usually a DMX adaptor, whatever the cable.
+  if (key === 'xlr-3' && getWiringKey(farEnd) !== 'xlr-5') return PINOUTS.xlrAudio;
+  if (key === 'euroblock' && spec.id !== 'line-stereo') return PINOUTS.euroblockAudio;
   if (key === 'rca') return PINOUTS.rca;
   if (TS_IDS.includes(key)) return PINOUTS.tsUnbalanced;
-  const isTrs = MINI_TRS_IDS.includes(key) || FULL_TRS_IDS.includes(key);
+  const isTrs = key === MINI_TRS_ID || FULL_TRS_IDS.includes(key);
   return isTrs ? findTrsPinout(end, farEnd, spec) : undefined;
 }
 

@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { Keyboard, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { useColors } from '@/hooks/useTheme';
 import { IsOnCardContext } from '../surface';
@@ -14,10 +14,20 @@ export interface OverlayProps {
   children(close: CloseOverlay): ReactNode;
 }
 
+type DismissGuard = (dismiss: () => void) => void;
+
+const DismissGuardRefContext = createContext<Ref<DismissGuard>>(null);
+
+/** Lets an overlay's content decide whether a tap on the scrim, or Android's Back, dismisses it. */
+export function useDismissGuard(guard: DismissGuard): void {
+  useImperativeHandle(use(DismissGuardRefContext), () => guard);
+}
+
 /** The modal layer under sheets, panels and dialogs. It is open for as long as it is mounted. */
 export function Overlay({ title, onClosed, children }: OverlayProps): ReactElement {
   const colors = useColors();
   const [closing, setClosing] = useState<{ afterClose?: () => void }>();
+  const dismissGuardRef = useRef<DismissGuard>(null);
 
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -29,6 +39,11 @@ export function Overlay({ title, onClosed, children }: OverlayProps): ReactEleme
   const close: CloseOverlay =
     Platform.OS === 'ios' ? (afterClose) => setClosing({ afterClose }) : finishClosing;
 
+  function requestDismiss(): void {
+    if (dismissGuardRef.current) dismissGuardRef.current(() => close());
+    else close();
+  }
+
   return (
     <Modal
       transparent
@@ -37,16 +52,18 @@ export function Overlay({ title, onClosed, children }: OverlayProps): ReactEleme
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       visible={!closing}
-      onRequestClose={() => close()}
+      onRequestClose={requestDismiss}
       onDismiss={() => finishClosing(closing?.afterClose)}
     >
       <Pressable
         role="button"
         aria-label="Dismiss"
-        onPress={() => close()}
+        onPress={requestDismiss}
         style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}
       />
-      <IsOnCardContext value={false}>{children(close)}</IsOnCardContext>
+      <DismissGuardRefContext value={dismissGuardRef}>
+        <IsOnCardContext value={false}>{children(close)}</IsOnCardContext>
+      </DismissGuardRefContext>
     </Modal>
   );
 }

@@ -9,6 +9,8 @@ export interface FamilyDefinition {
   id: string;
   name: string;
   aliases?: string[];
+  /** Defaults to the drawing of the first connector. */
+  artKey?: string;
   /** Makes a sub-family a step of the drill-down instead of a heading. */
   isStep?: boolean;
   subFamilies?: FamilyDefinition[];
@@ -71,8 +73,7 @@ function flattenFamilies(
   ]);
 }
 
-/** A family is drawn as its first connector. */
-function getFamilyArtKey(family: FamilyDefinition): string {
+function getFirstArtKey(family: FamilyDefinition): string {
   const [connector] = flattenFamilies([family], null).flatMap(({ connectors = [] }) => connectors);
   if (!connector) throw new Error(`Connector family "${family.id}" has no connector`);
   return connector.artKey;
@@ -90,7 +91,7 @@ export function buildConnectorRows(
         aliases: family.aliases,
         parentId: family.parentId,
         isHeading: family.parentId !== null && !family.isStep,
-        artKey: getFamilyArtKey(family),
+        artKey: family.artKey ?? getFirstArtKey(family),
       })),
     ),
     connectors: toBuiltInRows(

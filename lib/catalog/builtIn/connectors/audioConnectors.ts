@@ -65,6 +65,7 @@ export const XLR_FAMILY: FamilyDefinition = {
 export const JACK_FAMILY: FamilyDefinition = {
   id: 'jack',
   name: 'Jack',
+  artKey: 'jack-6.35-trs',
   aliases: ['phone plug'],
   subFamilies: [
     {
@@ -151,6 +152,7 @@ export const RCA_FAMILY: FamilyDefinition = {
 export const SPEAKER_FAMILY: FamilyDefinition = {
   id: 'speaker',
   name: 'Speaker',
+  artKey: 'speakon-nl4',
   subFamilies: [
     {
       id: 'speakon',

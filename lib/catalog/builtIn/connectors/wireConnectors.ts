@@ -23,10 +23,12 @@ const PITCHES: Pitch[] = [
 export const EUROBLOCK_FAMILY: FamilyDefinition = {
   id: 'euroblock',
   name: 'Euroblock',
+  artKey: 'euroblock-3.81-3',
   aliases: ['Phoenix', 'captive screw', 'terminal block', 'Combicon'],
   subFamilies: PITCHES.map(({ pitch, poleCounts, genders, thickestAwg }) => ({
     id: `euroblock-${pitch}`,
     name: `${pitch} mm`,
+    artKey: `euroblock-${pitch}-${poleCounts[1]}`,
     isStep: true,
     connectors: poleCounts.map((poleCount) =>
       defineConnector(
@@ -48,6 +50,7 @@ export const EUROBLOCK_FAMILY: FamilyDefinition = {
 export const WIRE_END_FAMILY: FamilyDefinition = {
   id: 'wire-end',
   name: 'Wire end',
+  artKey: 'spade',
   subFamilies: [
     {
       id: 'wire-end-plain',
