@@ -2,6 +2,7 @@
 import { sumBy } from 'es-toolkit';
 import type { ProjectData } from '@/lib/db/tables';
 import { countStandards } from '@/lib/standards/standards';
+import { countPrintedAreas } from '@/lib/survey/survey';
 import { formatCount } from '@/lib/text/phrases';
 
 interface SectionEntry {
@@ -18,15 +19,7 @@ const countCables = (data: ProjectData): number => sumBy(data.cableRuns, (run) =
 export const REPORT_SECTIONS = {
   cables: { title: 'Cable pull list', countNoun: 'cable', getCount: countCables },
   parts: { title: 'Parts list', countNoun: 'cable', getCount: countCables },
-  survey: {
-    title: 'Site survey',
-    countNoun: 'record',
-    getCount: (data) =>
-      data.surveyAnswers.filter((answer) => answer.state !== 'unanswered' || answer.text).length +
-      data.sectionNotes.filter((note) => note.text).length +
-      data.customActions.length +
-      data.measuredRoutes.length,
-  },
+  survey: { title: 'Site survey', countNoun: 'area', getCount: countPrintedAreas },
   rack: { title: 'Rack plan', countNoun: 'item', getCount: (data) => data.gear.length },
   routing: { title: 'Signal routing', countNoun: 'route', getCount: (data) => data.routes.length },
   amps: { title: 'Amplifiers', countNoun: 'amp', getCount: (data) => data.amps.length },

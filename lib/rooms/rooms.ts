@@ -49,3 +49,8 @@ export async function ensureRooms(
   if (surveyed) await transaction.updateRows('rooms', roomIds, { surveyed });
   return roomIds;
 }
+
+/** Returns null in place of the id of a room that no longer exists, as a restored draft may hold. */
+export function sanitizeRoomId(rooms: readonly Room[], roomId: string | null): string | null {
+  return rooms.some((room) => room.id === roomId) ? roomId : null;
+}

@@ -29,6 +29,11 @@ export function isOpenAction(action: AreaAction): boolean {
   return action.closingNote === null;
 }
 
+/** The note on the answer that raised `action`. */
+export function getAnswerNote({ source }: AreaAction): string | undefined {
+  return source.kind === 'answer' ? source.item.answer?.text?.trim() : undefined;
+}
+
 export function listAreaActions(
   area: Area,
   customActions: readonly Row<'customActions'>[],

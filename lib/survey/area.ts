@@ -1,7 +1,8 @@
 import { sortBy } from 'es-toolkit';
 import type { ProjectData, Row } from '@/lib/db/tables';
-import type { Photo } from '@/lib/photos/photo';
+import type { Photo, PhotoTarget } from '@/lib/photos/photo';
 import type { Room } from '@/lib/rooms/rooms';
+import { formatNumber } from '@/lib/units/number';
 import { findRaisedConcern, getAnswerKey, indexAnswers, isAnswered, isApplicable } from './answers';
 import type { Answer, AnswersByQuestionId } from './answers';
 import { QUESTIONS, SECTIONS } from './questions';
@@ -17,6 +18,7 @@ export const SURVEY_TABLES = [
   'sectionNotes',
   'actionClosures',
   'customActions',
+  'measuredRoutes',
   'photos',
 ] as const;
 
@@ -24,8 +26,8 @@ export type SurveyTables = Pick<ProjectData, (typeof SURVEY_TABLES)[number]>;
 
 export const SITE_AREA_ID = 'site';
 
-/** The `questionId` of a site photo that belongs to no question. Other photos have no room either. */
-export const SITE_PHOTO_QUESTION_ID = 'site.general';
+/** Tells a general photo of the site from a project photo, which has no room either. */
+const SITE_PHOTO_QUESTION_ID = 'site.general';
 
 /** A question that applies in an area, with everything recorded against it there. */
 export interface SurveyItem {
@@ -133,16 +135,13 @@ export function buildArea(tables: SurveyTables, room: Pick<Room, 'id' | 'name'> 
 }
 
 export function hasContent({ answer, photos }: SurveyItem): boolean {
-  return isAnswered(answer) || Boolean(answer?.text?.trim()) || photos.length > 0;
+  const hasEntry =
+    answer !== undefined && (answer.state !== 'unanswered' || Boolean(answer.text?.trim()));
+  return hasEntry || photos.length > 0;
 }
 
-/** Copied answers do not show that anyone has been in the room. */
-export function isVisited({ items, sectionNotes, generalPhotos }: Area): boolean {
-  return (
-    items.some((item) => hasContent(item) && !item.answer?.copied) ||
-    sectionNotes.length > 0 ||
-    generalPhotos.length > 0
-  );
+export function isBlank({ items, sectionNotes, generalPhotos }: Area): boolean {
+  return !items.some(hasContent) && sectionNotes.length === 0 && generalPhotos.length === 0;
 }
 
 export function listAreaPhotos({ items, generalPhotos }: Area): Photo[] {
@@ -167,4 +166,12 @@ export function countProgress(items: readonly SurveyItem[]): Progress {
     answeredCount: itemsInView.filter((item) => isAnswered(item.answer)).length,
     questionCount: itemsInView.length,
   };
+}
+
+export function getGeneralPhotoTarget({ roomId }: Area): PhotoTarget {
+  return roomId ? { roomId } : { roomId, questionId: SITE_PHOTO_QUESTION_ID, caption: SITE_NAME };
+}
+
+export function describeProgress({ answeredCount, questionCount }: Progress): string {
+  return `${formatNumber(answeredCount)} of ${formatNumber(questionCount)}`;
 }

@@ -4,9 +4,9 @@ import { toMicrometres } from '@/lib/units/length';
 import type { ProjectUnit } from '@/lib/units/length';
 
 export const SPAN_LABELS = {
-  wall: 'Along one wall',
-  middle: 'To mid-room',
-  corner: 'To the far corner',
+  wall: 'One wall',
+  middle: 'Mid-room',
+  corner: 'Far corner',
 };
 
 export const END_HEIGHT_LABELS = {
@@ -43,9 +43,13 @@ export interface RoomGeometry {
   routeLevel: 'high' | 'low' | null;
 }
 
-/** The part of a cable that runs inside one room, with the one or two ends that are there. */
-export interface Leg {
+export interface EstimateRoom {
+  name: string;
   geometry: RoomGeometry;
+}
+
+/** The part of a cable that runs inside one room, with the one or two ends that are there. */
+export interface Leg extends EstimateRoom {
   span: Span;
   endHeights: readonly EndHeight[];
 }

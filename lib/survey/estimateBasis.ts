@@ -3,7 +3,7 @@ import { compact, maxBy, uniq } from 'es-toolkit';
 import type { ProjectData, Row } from '@/lib/db/tables';
 import type { Room } from '@/lib/rooms/rooms';
 import { createAnswerReader } from './answers';
-import type { RoomGeometry } from './estimate';
+import type { EstimateRoom, Leg, RoomGeometry } from './estimate';
 import { SIZE_QUESTION_IDS } from './roomSize';
 
 export const ESTIMATE_TABLES = [
@@ -17,11 +17,6 @@ type EstimateTables = Pick<ProjectData, (typeof ESTIMATE_TABLES)[number]>;
 
 export type MeasuredRoute = Row<'measuredRoutes'>;
 export type RoomPair = Pick<MeasuredRoute, 'fromRoomId' | 'toRoomId'>;
-
-export interface EstimateRoom {
-  name: string;
-  geometry: RoomGeometry;
-}
 
 export interface EstimateBasis {
   /** The rooms that the cable crosses. With no `route`, both ends are in the only one. */
@@ -99,4 +94,12 @@ export function findEstimateBasis(tables: EstimateTables, pair: RoomPair): Estim
     rooms.filter((room) => room.surveyed),
     route,
   );
+}
+
+/** Starts from the commonest run: a floor rack to the ceiling at mid-room. */
+export function createDefaultLegs({ rooms, route }: EstimateBasis): Leg[] {
+  return rooms.map((room, index) => {
+    const onlyEnd = index === rooms.length - 1 ? 'ceiling' : 'floor';
+    return { ...room, span: 'middle', endHeights: route ? [onlyEnd] : ['floor', 'ceiling'] };
+  });
 }

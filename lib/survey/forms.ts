@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { createLengthField } from '@/lib/forms/fields';
+import type { RowValues } from '@/lib/projects/childRows';
 import type { ProjectUnit } from '@/lib/units/length';
 import { getMaxLength } from './answerText';
-import type { MeasuredRoute } from './estimateBasis';
 import { SECTIONS } from './questions';
 import { customActionRules, customQuestionRules, measuredRouteRules } from './recordRules';
 import { OWNERS } from './wording';
@@ -13,13 +13,21 @@ export const customQuestionFormSchema = customQuestionRules.extend({
   section: z.enum(SECTIONS),
 });
 
-export const customActionFormSchema = customActionRules.extend({
-  owner: z.enum(OWNERS),
-  roomId: z.string().nullable(),
-  stop: z.boolean(),
-});
+type ActionValues = RowValues<'customActions'>;
 
-type RouteValues = Pick<MeasuredRoute, 'name' | 'length' | 'fromRoomId' | 'toRoomId'>;
+/** Moving a closed action to another room reopens it, because actions are closed room by room. */
+export function createCustomActionFormSchema(
+  storedAction: ActionValues | undefined,
+): z.ZodType<ActionValues, Omit<ActionValues, 'closingNote'>> {
+  return customActionRules
+    .extend({ owner: z.enum(OWNERS), roomId: z.string().nullable(), stop: z.boolean() })
+    .transform((values) => ({
+      ...values,
+      closingNote: storedAction?.roomId === values.roomId ? storedAction.closingNote : null,
+    }));
+}
+
+type RouteValues = RowValues<'measuredRoutes'>;
 
 export function createRouteFormSchema(
   unit: ProjectUnit,

@@ -4,7 +4,7 @@ import { PHOTO_SUBJECTS, SUBJECT_LABELS } from '@/lib/photos/photo';
 import type { PhotoSubject } from '@/lib/photos/photo';
 import { formatCount } from '@/lib/text/phrases';
 import { isMeasurement } from './answerText';
-import { isVisited } from './area';
+import { countProgress, isBlank } from './area';
 import type { Area, SurveyItem } from './area';
 import { getQuestionPosition, START_POSITION } from './pages';
 import type { Position } from './pages';
@@ -47,6 +47,13 @@ export function isOpenSafetyQuestion({ question, answer }: SurveyItem): boolean 
   if (answer?.state === 'answered') return false;
   if (question.concern?.stopTopic) return true;
   return STOP_PARENT_IDS.has(question.id) && answer?.state !== 'unknown';
+}
+
+export function isAreaComplete({ items, hasUnconfirmedCopy }: Area): boolean {
+  const { answeredCount, questionCount } = countProgress(items);
+  return (
+    answeredCount === questionCount && !hasUnconfirmedCopy && !items.some(isOpenSafetyQuestion)
+  );
 }
 
 /** An Unknown that raised an action already has an owner, so it is no longer the surveyor's gap. */
@@ -106,7 +113,7 @@ function listPhotoGaps(area: Area): Gap[] {
 }
 
 function listAreaGaps(area: Area, arePhotosAllowed: boolean): Gap[] {
-  if (!isVisited(area) && !area.hasUnconfirmedCopy) {
+  if (isBlank(area)) {
     return [createAreaGap('unvisited', area, 'Nothing recorded yet')];
   }
   const questionGaps = area.items.flatMap((item) => {

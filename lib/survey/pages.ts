@@ -1,8 +1,10 @@
 import { sortBy } from 'es-toolkit';
+import type { Transaction } from '@/lib/db/repository';
 import { isAnswered } from './answers';
 import type { Area, SurveyItem } from './area';
 import { SECTIONS } from './questions';
 import type { Question } from './questions';
+import { saveSurveySettings } from './settings';
 import type { SurveySettings } from './settings';
 import { SECTION_LABELS } from './wording';
 
@@ -32,6 +34,17 @@ export function listPageItems(area: Area, page: Page): SurveyItem[] {
   ]);
 }
 
+/** True for a follow-up that only other follow-ups of the same parent separate from that parent. */
+export function followsParent(items: readonly SurveyItem[], index: number): boolean {
+  const parentId = items[index]?.question.showIf?.questionId;
+  const previous = items[index - 1]?.question;
+  if (!parentId || !previous) return false;
+  return (
+    previous.id === parentId ||
+    (previous.showIf?.questionId === parentId && followsParent(items, index - 1))
+  );
+}
+
 export function getQuestionPosition(question: Question): Position {
   return { page: question.isFirst ? 'start' : question.section, questionId: question.id };
 }
@@ -59,4 +72,17 @@ export function findNextUnanswered(area: Area, position: Position): Position | n
     ({ isUnanswered }) => isUnanswered,
   );
   return step ? { page: step.page, questionId: step.questionId } : null;
+}
+
+export function savePosition(
+  transaction: Transaction,
+  projectId: string,
+  areaId: string,
+  { page, questionId }: Position,
+): Promise<void> {
+  return saveSurveySettings(transaction, projectId, {
+    lastAreaId: areaId,
+    lastPage: page,
+    lastQuestionId: questionId,
+  });
 }

@@ -1,7 +1,6 @@
+import { toMilliamps } from '@/lib/rack/current';
 import { createAnswerReader } from './answers';
 import type { Answer } from './answers';
-
-const MILLIAMPS_PER_AMP = 1000;
 
 /** Keyed by the choices of `power.outlet_type`. */
 const OUTLET_AMPS: Record<string, number> = {
@@ -23,15 +22,13 @@ export interface RackLimits {
   avCircuitCount: number | null;
 }
 
-function toMilliamps(amps: number | null): number | null {
-  return amps === null ? null : Math.round(amps * MILLIAMPS_PER_AMP);
-}
-
 export function readRackLimits(answers: readonly Answer[], roomId: string | null): RackLimits {
   const room = createAnswerReader(answers, roomId);
+  const outletAmps = OUTLET_AMPS[room.getKey('power.outlet_type') ?? ''];
+  const breakerAmps = room.getNumber('power.breaker_rating');
   return {
-    outletMilliamps: toMilliamps(OUTLET_AMPS[room.getKey('power.outlet_type') ?? ''] ?? null),
-    breakerMilliamps: toMilliamps(room.getNumber('power.breaker_rating')),
+    outletMilliamps: outletAmps ? toMilliamps(outletAmps) : null,
+    breakerMilliamps: breakerAmps === null ? null : toMilliamps(breakerAmps),
     usableDepth: room.getNumber('mounting.rack_depth'),
     freeRu: room.getNumber('mounting.rack_free_units'),
     avCircuitCount: room.getNumber('power.av_only_circuits'),

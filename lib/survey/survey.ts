@@ -6,16 +6,19 @@ import { listAreaActions, summarizeActions } from './actions';
 import type { ActionSummary, AreaAction } from './actions';
 import { createAnswerReader } from './answers';
 import type { Answer } from './answers';
-import { buildArea, countProgress, isVisited, listAreaPhotos } from './area';
+import { buildArea, countProgress, isBlank, listAreaPhotos } from './area';
 import type { Area, Progress, SurveyTables } from './area';
 import { getSurveySettings } from './settings';
 import type { SurveySettings } from './settings';
+
+/** A new survey shows this room, which is stored only once it is opened. */
+export const PLACEHOLDER_ROOM = { id: 'first-room', name: 'Room 1' };
 
 export interface Survey extends Progress {
   settings: SurveySettings;
   site: Area;
   rooms: readonly Area[];
-  /** The site, then the rooms. */
+  /** The site, then the rooms, or the placeholder for the first room while there are none. */
   areas: readonly Area[];
   actions: readonly AreaAction[];
   isStarted: boolean;
@@ -29,7 +32,7 @@ export function arePhotosAllowed(answers: readonly Answer[]): boolean {
 export function buildSurvey(tables: SurveyTables): Survey {
   const site = buildArea(tables, null);
   const rooms = tables.rooms.filter((room) => room.surveyed).map((room) => buildArea(tables, room));
-  const areas = [site, ...rooms];
+  const areas = rooms.length > 0 ? [site, ...rooms] : [site, buildArea(tables, PLACEHOLDER_ROOM)];
   const actions = areas.flatMap((area) => listAreaActions(area, tables.customActions));
   return {
     ...countProgress(areas.flatMap((area) => area.items)),
@@ -38,8 +41,7 @@ export function buildSurvey(tables: SurveyTables): Survey {
     rooms,
     areas,
     actions,
-    isStarted:
-      actions.length > 0 || areas.some((area) => isVisited(area) || area.hasUnconfirmedCopy),
+    isStarted: actions.length > 0 || tables.measuredRoutes.length > 0 || !areas.every(isBlank),
     arePhotosAllowed: arePhotosAllowed(tables.surveyAnswers),
   };
 }
@@ -47,6 +49,12 @@ export function buildSurvey(tables: SurveyTables): Survey {
 /** Lists the photos that the survey prints, in their printed order. */
 export function listSurveyPhotos(tables: SurveyTables): Photo[] {
   return buildSurvey(tables).areas.flatMap(listAreaPhotos);
+}
+
+/** Counts the site and its surveyed rooms, or gives 0 for a survey that is not started. */
+export function countPrintedAreas(tables: SurveyTables): number {
+  const { isStarted, rooms } = buildSurvey(tables);
+  return isStarted ? rooms.length + 1 : 0;
 }
 
 /** Gives "Site and 2 rooms". */
@@ -73,6 +81,7 @@ export async function loadActionSummary(
     customQuestions: [],
     sectionNotes: [],
     photos: [],
+    measuredRoutes: [],
   });
   return summarizeActions(survey.actions, 'survey action');
 }

@@ -1,0 +1,1 @@
+export { AddRoomsScreen as default } from '@/components/survey/rooms/AddRoomsScreen';

@@ -1,0 +1,1 @@
+export { BeforeYouLeaveScreen as default } from '@/components/survey/BeforeYouLeaveScreen';

@@ -1,0 +1,1 @@
+export { MeasuredRoutesScreen as default } from '@/components/survey/routes/MeasuredRoutesScreen';

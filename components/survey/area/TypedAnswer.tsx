@@ -1,0 +1,124 @@
+import { useEffect, useRef, useState } from 'react';
+import type { ComponentRef, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { TextInput } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { FieldMessage } from '@/components/ui/FieldMessage';
+import { LengthField } from '@/components/ui/LengthField';
+import { HStack, VStack } from '@/components/ui/Stack';
+import { TextField } from '@/components/ui/TextField';
+import type { TextFieldProps } from '@/components/ui/TextField';
+import { useAutosave } from '@/hooks/forms/useAutosave';
+import { useAnswerSelection } from '@/hooks/survey/useAnswerSelection';
+import { getAnswerKey } from '@/lib/survey/answers';
+import { formatAnswerInput, getLengthUnit, parseTypedAnswer } from '@/lib/survey/answerText';
+import type { Question } from '@/lib/survey/questions';
+import { NO_VALUE_LABELS } from '@/lib/survey/wording';
+import type { ProjectUnit } from '@/lib/units/length';
+import type { AnswerControlProps } from './SelectedAnswer';
+
+interface AnswerFieldProps extends TextFieldProps {
+  question: Question;
+  unit: ProjectUnit;
+  value: string;
+}
+
+function AnswerField({ question, unit, ...fieldProps }: AnswerFieldProps): ReactElement {
+  if (question.kind === 'length')
+    return <LengthField {...fieldProps} unit={getLengthUnit(question, unit)} />;
+  if (question.kind !== 'number') return <TextField {...fieldProps} multiline />;
+  // A custom question may need a minus sign, which the decimal pad lacks.
+  const keyboard = question.isCustom ? 'punctuation' : 'decimal';
+  return <TextField {...fieldProps} keyboard={keyboard} suffix={question.unit} selectTextOnFocus />;
+}
+
+/** A measurement or a text answer, with Unknown and N/A beside it. */
+export function TypedAnswer({
+  item: { question, answer },
+  recorder,
+  shouldFocus,
+}: AnswerControlProps & { shouldFocus: boolean }): ReactElement {
+  const { unit } = recorder;
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const [isTyping, setIsTyping] = useState(false);
+  const storedText = formatAnswerInput(question, answer, unit);
+  const storedKey = answer?.state === 'answered' ? null : getAnswerKey(answer);
+  const { selectedKey, toggleKey } = useAnswerSelection(question, storedKey, recorder);
+  const autosave = useAutosave({
+    initialText: storedText,
+    save: (transaction, typedText) =>
+      recorder.saveValue(
+        transaction,
+        question,
+        parseTypedAnswer(question, typedText, unit).answerValue,
+      ),
+  });
+  // Otherwise the field follows the stored answer, which Undo or a room copy can change.
+  const text = isTyping || autosave.error ? autosave.text : storedText;
+  const isStoredAndValid = text === storedText && answer?.state === 'answered';
+
+  useEffect(() => {
+    if (shouldFocus) inputRef.current?.focus();
+  }, [shouldFocus]);
+
+  function changeText(nextText: string): void {
+    setIsTyping(true);
+    autosave.changeText(nextText);
+  }
+
+  function replaceText(key: string, label: string): void {
+    inputRef.current?.blur();
+    if (autosave.error) autosave.changeText('');
+    toggleKey(key, storedText ? `Answer changed to ${label}` : undefined);
+  }
+
+  return (
+    <>
+      <HStack align="flex-start" wrap style={styles.row}>
+        <View style={question.kind === 'text' ? styles.textField : styles.measurementField}>
+          <AnswerField
+            ref={inputRef}
+            question={question}
+            unit={unit}
+            label={question.text}
+            isLabelHidden
+            value={text}
+            error={isStoredAndValid ? undefined : parseTypedAnswer(question, text, unit).error}
+            onChangeText={changeText}
+            onFocus={() => recorder.setCurrentQuestion(question)}
+            onBlur={() => setIsTyping(false)}
+          />
+        </View>
+        <View style={styles.chips}>
+          <ChipRow wrap>
+            {Object.entries(NO_VALUE_LABELS).map(([key, label]) => (
+              <Chip
+                key={key}
+                label={label}
+                isSelected={key === selectedKey}
+                onPress={() => replaceText(key, label)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      </HStack>
+      {autosave.error ? (
+        <HStack>
+          <VStack grow>
+            <FieldMessage error={autosave.error} />
+          </VStack>
+          <Button label="Retry" variant="text" onPress={autosave.retry} />
+        </HStack>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { rowGap: 0 },
+  textField: { width: '100%' },
+  measurementField: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
+  // Centres the chips on the field's box, whatever message is below it.
+  chips: { maxWidth: '100%', paddingTop: 5 },
+});

@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+import {
+  fillFields,
+  findButton,
+  findHeading,
+  findOption,
+  findOverlay,
+  openEmptyProject,
+  openSampleProject,
+  pressButton,
+  pressOption,
+  pressTab,
+} from './app';
+import { expect } from './test';
+
+export const ASBESTOS_QUESTION = 'Is asbestos known or suspected';
+
+/** The card of the question whose wording contains `text`. */
+export const findQuestion = (page: Page, text: string) => page.getByRole('group', { name: text });
+
+/** The overview's card for the site or a room. */
+export const findAreaCard = (page: Page, name: string) =>
+  findButton(page, new RegExp(`^${name}\\b`));
+
+export async function openSampleSurvey(page: Page, projectName?: string) {
+  await openSampleProject(page, projectName);
+  await pressTab(page, 'Survey');
+}
+
+export async function openEmptySurvey(page: Page) {
+  await openEmptyProject(page, { unit: 'm' });
+  await pressTab(page, 'Survey');
+}
+
+export async function showPage(page: Page, pageName: string) {
+  await pressOption(page, new RegExp(`^${pageName}( [\\d/]+)?$`));
+}
+
+export async function openArea(page: Page, name: string, pageName?: string) {
+  await findAreaCard(page, name).click();
+  await expect(findHeading(page, name)).toBeVisible();
+  if (pageName) await showPage(page, pageName);
+}
+
+export async function switchArea(page: Page, name: string) {
+  await pressButton(page, 'Switch room');
+  await pressOption(findOverlay(page), new RegExp(`^${name}\\b`));
+  await expect(findHeading(page, name)).toBeVisible();
+}
+
+export async function selectAnswer(page: Page, questionText: string, answer: string) {
+  const option = findOption(findQuestion(page, questionText), answer);
+  await option.click();
+  await expect(option).toBeChecked();
+}
+
+export async function typeAnswer(page: Page, questionText: string, text: string) {
+  await findQuestion(page, questionText).getByRole('textbox').first().fill(text);
+}
+
+export async function typeNote(page: Page, questionText: string, text: string) {
+  const question = findQuestion(page, questionText);
+  await pressButton(question, 'Note');
+  await fillFields(question, { Note: text });
+}
+
+export async function addRooms(page: Page, name: string, count = 1) {
+  await pressSurveyMenuItem(page, 'Add rooms');
+  await fillFields(page, { 'Room name': name, 'How many': String(count) });
+  await pressButton(page, count === 1 ? 'Add room' : `Add ${count} rooms`);
+  await expect(findHeading(page, 'Survey')).toBeVisible();
+}
+
+export async function pressSurveyMenuItem(page: Page, itemName: string) {
+  await findButton(page, 'More').first().click();
+  await pressButton(findOverlay(page), itemName);
+}
+
+export async function pressRoomMenuItem(page: Page, roomName: string, itemName: string) {
+  await pressButton(findAreaCard(page, roomName).locator('..'), 'More');
+  await pressButton(findOverlay(page), itemName);
+}

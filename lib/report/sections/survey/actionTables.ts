@@ -1,0 +1,83 @@
+import { groupBy } from 'es-toolkit';
+import type { Photo } from '@/lib/photos/photo';
+import { getAnswerNote, groupActions, isOpenAction, joinAreaNames } from '@/lib/survey/actions';
+import type { ActionGroup, AreaAction } from '@/lib/survey/actions';
+import type { Owner } from '@/lib/survey/questions';
+import type { Survey } from '@/lib/survey/survey';
+import { OWNER_LABELS } from '@/lib/survey/wording';
+import { joinDetails } from '@/lib/text/phrases';
+import type { Blocks } from '../../blocks';
+import { html } from '../../html';
+import { renderTable } from '../../parts/table';
+import type { TableRow } from '../../parts/table';
+import { renderHeading, renderProse } from '../../parts/text';
+import { renderTickBoxes } from '../../parts/tickBoxes';
+import { describePhotoNumbers } from './numberedPhotos';
+import { describeAnswer } from './printContext';
+import type { PrintContext } from './printContext';
+
+const COLUMNS = [
+  { title: 'Action', width: 10 },
+  { title: 'Where', width: 6 },
+  { title: 'Closed', width: 1.2 },
+];
+
+function listActionPhotos({ source }: AreaAction): readonly Photo[] {
+  return source.kind === 'answer' ? source.item.photos : [];
+}
+
+export function listOwnerPhotos({ actions }: Survey, owner: Owner): Photo[] {
+  return actions.filter((action) => action.owner === owner).flatMap(listActionPhotos);
+}
+
+/** The answer behind an action, unless it is a plain Yes or No, which the action already implies. */
+function describeFinding({ unit }: PrintContext, { source }: AreaAction): string | null {
+  return source.kind === 'answer' && source.item.answer?.yes === null
+    ? describeAnswer(source.item, unit)
+    : null;
+}
+
+function toActionRow(
+  context: PrintContext,
+  { text, isStop, isOpen, actions }: ActionGroup,
+): TableRow {
+  const actionsByDetails = groupBy(actions, (action) =>
+    joinDetails(
+      describeFinding(context, action),
+      getAnswerNote(action),
+      describePhotoNumbers(context, listActionPhotos(action)),
+      !isOpenAction(action) && `Closed: ${action.closingNote}`,
+    ),
+  );
+  const notes = Object.entries(actionsByDetails)
+    .filter(([details]) => details !== '')
+    .map(
+      ([details, members]) =>
+        html`<div>${actions.length > 1 && `${joinAreaNames(members)}: `}${details}</div>`,
+    );
+  return {
+    cells: [
+      html`<b>${isStop && isOpen && 'Stop work. '}${text}</b>`,
+      joinAreaNames(isOpen ? actions.filter(isOpenAction) : actions),
+      renderTickBoxes([{ label: '', isTicked: !isOpen }]),
+    ],
+    note: notes.length > 0 && notes,
+  };
+}
+
+export function renderActions(context: PrintContext, owners: readonly Owner[]): Blocks {
+  const actionGroups = groupActions(context.survey.actions);
+  const groups = owners.map((owner) => {
+    const ownerGroups = actionGroups.filter((group) => group.owner === owner);
+    return {
+      title: OWNER_LABELS[owner],
+      detail: `${ownerGroups.filter((group) => group.isOpen).length} open`,
+      rows: ownerGroups.map((group) => toActionRow(context, group)),
+    };
+  });
+  return [
+    renderHeading('Actions'),
+    renderTable({ columns: COLUMNS, groups, hasSingleHead: true }) ??
+      renderProse('No actions were raised.'),
+  ];
+}
