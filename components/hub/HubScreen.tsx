@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { ExportHubCard } from '@/components/export/ExportHubCard';
+import { SurveyHubCard } from '@/components/survey/SurveyHubCard';
 import { Grid } from '@/components/ui/Grid';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScrollScreen } from '@/components/ui/screen/ScrollScreen';
@@ -30,6 +31,7 @@ export function HubScreen(): ReactElement {
         />
       }
     >
+      <SurveyHubCard />
       <Grid columnCount={width < THREE_COLUMN_MIN_WIDTH ? 2 : 3}>
         {HUB_SECTIONS.map((section) => (
           <SectionTile key={section.path} {...section} />

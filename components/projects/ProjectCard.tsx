@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { SurveySummaryBadge } from '@/components/survey/SurveySummaryBadge';
 import { createDeleteItem, createDuplicateItem, createEditItem } from '@/components/ui/menuItems';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { RowCard } from '@/components/ui/RowCard';
@@ -52,6 +53,7 @@ export function ProjectCard({ project }: { project: Project }): ReactElement {
         <Text variant="caption" color="quiet">
           {progress ? describeTestProgress(progress) : ''}
         </Text>
+        <SurveySummaryBadge project={project} />
       </HStack>
     </RowCard>
   );

@@ -1,4 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
 import { createStylesHook } from '@/hooks/useTheme';
 import type { ColorName } from '@/theme/colors';
@@ -48,7 +50,8 @@ export function OptionRow({
           </Text>
         ) : null}
       </VStack>
-      {isSelected ? <Icon icon={Check} color="accent" /> : null}
+      {isSelected ? <Icon icon={isMultiSelect ? SquareCheck : Check} color="accent" /> : null}
+      {isMultiSelect && !isSelected ? <Icon icon={Square} color="quiet" /> : null}
     </Touchable>
   );
 }
