@@ -6,6 +6,7 @@ import { VStack } from '@/components/ui/Stack';
 import { useCatalog } from '@/hooks/useCatalog';
 import type { Connector, Gender } from '@/lib/catalog/catalog';
 import { listFamilySteps } from '@/lib/catalog/families';
+import { AddConnectorButton } from './AddConnectorButton';
 import { Breadcrumb } from './connectorBrowser/Breadcrumb';
 import { FamilyStep } from './connectorBrowser/FamilyStep';
 import { GenderStep } from './connectorBrowser/GenderStep';
@@ -72,33 +73,33 @@ export function ConnectorBrowser({
     );
   }
 
-  const familyStep = (
-    <FamilyStep familyId={openFamilyId} onOpenFamily={openFamily} onChoose={chooseConnector} />
-  );
-  if (openFamilyId) {
-    return (
-      <VStack gap="xs">
-        <Breadcrumb families={listFamilySteps(openFamilyId, catalog)} onOpenFamily={openFamily} />
-        {familyStep}
-      </VStack>
-    );
-  }
-
+  const searchText = query.trim();
   return (
     <VStack>
-      <SearchBar query={query} placeholder="Search: Phoenix, DB9, NL4…" onChangeQuery={setQuery} />
-      {query.trim() ? (
+      {openFamilyId ? (
+        <Breadcrumb families={listFamilySteps(openFamilyId, catalog)} onOpenFamily={openFamily} />
+      ) : (
+        <SearchBar
+          query={query}
+          placeholder="Search: Phoenix, DB9, NL4…"
+          onChangeQuery={setQuery}
+        />
+      )}
+      {openFamilyId || searchText ? null : shortcuts}
+      {searchText ? (
         <SearchResults
-          query={query.trim()}
+          query={searchText}
           onChoose={chooseConnector}
           onChooseFerrule={onChooseFerrule}
         />
       ) : (
-        <>
-          {shortcuts}
-          {familyStep}
-        </>
+        <FamilyStep familyId={openFamilyId} onOpenFamily={openFamily} onChoose={chooseConnector} />
       )}
+      <AddConnectorButton
+        familyId={openFamilyId}
+        initialName={searchText}
+        onAdded={chooseConnector}
+      />
     </VStack>
   );
 }
