@@ -15,28 +15,37 @@ import { useProjectRows } from '@/hooks/useProject';
 import { ColorSchemeContext } from '@/hooks/useTheme';
 import { describePhoto } from '@/lib/photos/photo';
 import type { Photo } from '@/lib/photos/photo';
+import { NO_ROOM_LABEL } from '@/lib/photos/roomGroups';
 import { findRoomName } from '@/lib/rooms/rooms';
 import { formatDateTime } from '@/lib/text/dates';
-import { joinDetails } from '@/lib/text/phrases';
 import { COLOR_SCHEMES } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
 
 interface GalleryHeaderProps {
   title: string;
+  takenAt: string;
   onClose(): void;
   onDelete(): void;
 }
 
-export function GalleryHeader({ title, onClose, onDelete }: GalleryHeaderProps): ReactElement {
+export function GalleryHeader({
+  title,
+  takenAt,
+  onClose,
+  onDelete,
+}: GalleryHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <ColorSchemeContext value="dark">
       <StatusBar style="light" />
       <HStack style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}>
         <IconButton icon={X} label="Close" onPress={onClose} />
-        <Text role="heading" variant="heading" align="center" grow>
-          {title}
-        </Text>
+        <VStack gap="none" align="center" grow>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text variant="caption" align="center">{`Added ${formatDateTime(takenAt)}`}</Text>
+        </VStack>
         <IconButton icon={Trash2} label="Delete photo" onPress={onDelete} />
       </HStack>
     </ColorSchemeContext>
@@ -68,7 +77,7 @@ export function GalleryFooter({ photo, isFileMissing, onEdit }: GalleryFooterPro
               {describePhoto(photo)}
             </Text>
             <Text variant="caption" numberOfLines={2}>
-              {joinDetails(roomName, `Added ${formatDateTime(photo.takenAt)}`)}
+              {roomName ?? NO_ROOM_LABEL}
             </Text>
           </VStack>
           <Button icon={Pencil} label="Edit" variant="secondary" onPress={onEdit} />

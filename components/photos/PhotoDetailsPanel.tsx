@@ -20,7 +20,7 @@ interface PhotoDetailsPanelProps {
 function describeSurveyLink({ questionId, subject, roomId }: Photo): string | undefined {
   if (!questionId && !subject) return undefined;
   return roomId
-    ? 'This is a survey photo. It moves to that room in the survey too.'
+    ? 'Changing the room also moves this photo in the survey.'
     : 'This photo is on a site question. Giving it a room takes it off that question.';
 }
 

@@ -49,6 +49,7 @@ export function PhotoGallery({
       header={
         <GalleryHeader
           title={`${index + 1} of ${pages.length}`}
+          takenAt={photo.takenAt}
           onClose={onClose}
           onDelete={() => deletePhoto(photo.id)}
         />

@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
-import { useMemo, useState, useRef } from 'react';
+import { useEffect, useMemo, useState, useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -51,21 +51,24 @@ export function PhotosScreen(): ReactElement {
   const newestFirst = useMemo(() => [...matchingPhotos].reverse(), [matchingPhotos]);
   const target = { roomId: selectedGroup?.roomId ?? null };
   const columnCount = Math.max(2, Math.floor(Math.min(width, MAX_CONTENT_WIDTH) / MIN_TILE_WIDTH));
+  const newestPhotoId = photos.at(-1)?.id;
 
-  function changeFilter(roomId: string | null | undefined): void {
-    setFilterRoomId(roomId);
+  // The filtered room's last photo was deleted or moved.
+  if (filterRoomId !== undefined && !selectedGroup) setFilterRoomId(undefined);
+
+  useEffect(() => {
     listRef.current?.scrollToTop();
-  }
+  }, [filterRoomId, newestPhotoId]);
 
   const roomChips = (
     <ChipRow>
-      <Chip label="All" isSelected={!selectedGroup} onPress={() => changeFilter(undefined)} />
+      <Chip label="All" isSelected={!selectedGroup} onPress={() => setFilterRoomId(undefined)} />
       {groups.map(({ roomId, name }) => (
         <Chip
           key={roomId}
           label={name}
           isSelected={roomId === filterRoomId}
-          onPress={() => changeFilter(roomId)}
+          onPress={() => setFilterRoomId(roomId)}
         />
       ))}
     </ChipRow>

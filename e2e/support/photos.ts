@@ -37,14 +37,14 @@ function addExif(jpeg: Buffer, orientation: number) {
 
 /**
  * Returns what a phone held upright saves: 3,200 × 2,400 pixels on their side, with EXIF
- * orientation 6 and GPS. Shown upright, it is a portrait whose top quarter is red.
+ * orientation 6 and GPS. Shown upright, it is a portrait whose top half is red.
  */
 export function createSidewaysJpeg() {
   const canvas = createCanvas(3200, 2400);
   const context = canvas.getContext('2d');
   drawScene(context, 'rack');
   context.fillStyle = '#ff0000';
-  context.fillRect(0, 0, 800, 2400);
+  context.fillRect(0, 0, 1600, 2400);
   return addExif(canvas.toBuffer('image/jpeg', 90), 6);
 }
 

@@ -19,7 +19,7 @@ export interface ImportRequest {
   uris: readonly string[];
 }
 
-export interface ImportResult {
+interface ImportResult {
   addedCount: number;
   failures: { uri: string; error: unknown }[];
 }

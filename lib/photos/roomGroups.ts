@@ -2,7 +2,9 @@ import { groupBy } from 'es-toolkit';
 import type { Room } from '@/lib/rooms/rooms';
 import type { Photo } from './photo';
 
-export interface PhotoGroup {
+export const NO_ROOM_LABEL = 'No room';
+
+interface PhotoGroup {
   roomId: string | null;
   name: string;
   photos: readonly Photo[];
@@ -11,7 +13,7 @@ export interface PhotoGroup {
 /** Returns a group for each room that has photos, in room order, then one for photos with no room. */
 export function groupPhotosByRoom(photos: readonly Photo[], rooms: readonly Room[]): PhotoGroup[] {
   const photosByRoomId = groupBy(photos, (photo) => photo.roomId ?? '');
-  return [...rooms, { id: null, name: 'No room' }]
+  return [...rooms, { id: null, name: NO_ROOM_LABEL }]
     .map(({ id, name }) => ({ roomId: id, name, photos: photosByRoomId[id ?? ''] ?? [] }))
     .filter((group) => group.photos.length > 0);
 }
