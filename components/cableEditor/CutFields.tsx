@@ -2,6 +2,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormLengthField, FormStepperField } from '@/components/forms/FormFields';
+import { LengthSuggestions } from '@/components/survey/LengthSuggestions';
 import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
 import { Notice } from '@/components/ui/Notice';
@@ -12,13 +13,27 @@ import { formatLabel } from '@/lib/cables/labels';
 import { QUANTITY_LIMITS } from '@/lib/cables/limits';
 import { ESTIMATED_TEXT } from '@/lib/cables/wording';
 import { parseNumberedName } from '@/lib/text/numberedName';
+import { formatLengthInput } from '@/lib/units/length';
 import { SPACING } from '@/theme/metrics';
 
 function SurveyLengths({ form }: { form: CableForm }): ReactElement {
-  const { control, patchValues } = form;
-  const [estimated] = useWatch({ control, name: ['estimated'] });
+  const { control, context, patchValues } = form;
+  const [fromRoomId, toRoomId, estimated] = useWatch({
+    control,
+    name: ['fromRoomId', 'toRoomId', 'estimated'],
+  });
   return (
     <>
+      <LengthSuggestions
+        fromRoomId={fromRoomId}
+        toRoomId={toRoomId}
+        onPick={(suggestion) =>
+          patchValues({
+            lengthEach: formatLengthInput(suggestion.length, context.unit),
+            estimated: suggestion.estimated,
+          })
+        }
+      />
       {estimated ? (
         <Notice
           icon={Ruler}

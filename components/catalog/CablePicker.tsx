@@ -14,6 +14,7 @@ import { HStack } from '@/components/ui/Stack';
 import { useCatalog } from '@/hooks/useCatalog';
 import { listCableChoices } from '@/lib/cables/cableChoices';
 import type { CableSpec } from '@/lib/catalog/catalog';
+import { AddCableButton } from './AddCableButton';
 
 interface CablePickerProps {
   /** The current choice, which is shown as selected. */
@@ -68,6 +69,13 @@ export function CablePicker({
             }
             items={listCableChoices(catalog, typeId, query)}
             rowGap={0}
+            listFooter={
+              <AddCableButton
+                cableTypeId={typeId}
+                initialName={query.trim()}
+                onAdded={(spec) => close(() => onPick(spec))}
+              />
+            }
             renderItem={({ id, heading, name, description, spec }) => (
               <>
                 {heading ? <SectionHeading title={heading} /> : null}

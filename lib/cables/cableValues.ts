@@ -1,5 +1,6 @@
 // What Cable Detail holds while a cable is being entered.
 import type { Catalog } from '@/lib/catalog/catalog';
+import { sanitizeRoomId } from '@/lib/rooms/rooms';
 import type { Room } from '@/lib/rooms/rooms';
 import { getDefaultHeatshrink } from '@/lib/standards/standards';
 import type { StandardsRows } from '@/lib/standards/standards';
@@ -119,8 +120,6 @@ export function sanitizeCableValues(
   { catalog, unit }: CableFormContext,
   rooms: readonly Room[],
 ): CableValues {
-  const sanitizeRoomId = (roomId: string | null): string | null =>
-    rooms.some(({ id }) => id === roomId) ? roomId : null;
   const sanitizeEnd = (end: EndValues): EndValues =>
     catalog.connectors.findById(end.connectorId)
       ? end
@@ -135,7 +134,7 @@ export function sanitizeCableValues(
     endB: sanitizeEnd(values.endB),
     lengthEach: needsUnit ? `${values.lengthEach} ${values.lengthUnit}` : values.lengthEach,
     lengthUnit: unit,
-    fromRoomId: sanitizeRoomId(values.fromRoomId),
-    toRoomId: sanitizeRoomId(values.toRoomId),
+    fromRoomId: sanitizeRoomId(rooms, values.fromRoomId),
+    toRoomId: sanitizeRoomId(rooms, values.toRoomId),
   };
 }
