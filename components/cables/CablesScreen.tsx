@@ -1,35 +1,30 @@
-import Cable from 'lucide-react-native/icons/cable';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { Card } from '@/components/ui/Card';
-import { IconDrawing } from '@/components/ui/EmptyState';
-import { ListScreen } from '@/components/ui/screen/ListScreen';
-import { Text } from '@/components/ui/Text';
+import { NEW_RECORD_ID } from '@/components/forms/RecordRoute';
+import { SplitView } from '@/components/ui/screen/SplitView';
 import { useCables } from '@/hooks/cables/useCables';
-import { useOpenProjectScreen } from '@/hooks/useOpenProjectScreen';
-import { useProject } from '@/hooks/useProject';
-import { formatLength } from '@/lib/units/length';
+import { useDetailPane } from '@/hooks/cables/useDetailPane';
+import { CableDetailPane } from './CableDetailPane';
+import { CablesPane } from './CablesPane';
+import type { CablesView } from './ViewTabs';
 
 export function CablesScreen(): ReactElement {
-  const { name, lengthUnit } = useProject();
-  const openScreen = useOpenProjectScreen();
+  const cables = useCables();
+  const detailPane = useDetailPane();
+  const [view, setView] = useState<CablesView>('list');
+  const isAdding = detailPane.cableId === NEW_RECORD_ID;
+  const hasDetail = isAdding || (view === 'list' && cables.length > 0);
+
+  function changeView(nextView: CablesView): void {
+    if (nextView !== view) detailPane.actions.requestClose(() => setView(nextView));
+  }
+
   return (
-    <ListScreen
-      title="Cables"
-      subtitle={name}
-      addAction={{ label: 'Add cable', onPress: () => openScreen('cable/new') }}
-      items={useCables()}
-      renderItem={({ id, label, quantity, lengthEach }) => (
-        <Card onPress={() => openScreen(`cable/${id}`)}>
-          <Text variant="mono">{label}</Text>
-          <Text>{`${quantity} × ${formatLength(lengthEach, lengthUnit)}`}</Text>
-          <Text variant="total">{formatLength(quantity * lengthEach, lengthUnit)}</Text>
-        </Card>
-      )}
-      emptyState={{
-        drawing: <IconDrawing icon={Cable} />,
-        title: 'No cables yet',
-        message: 'Describe each cable end by end, and the totals and the pull list follow.',
-      }}
+    <SplitView
+      list={
+        <CablesPane cables={cables} view={view} onChangeView={changeView} detailPane={detailPane} />
+      }
+      detail={hasDetail ? <CableDetailPane cables={cables} {...detailPane} /> : null}
     />
   );
 }

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { EndArt } from '@/components/art/ConnectorArt';
+import { ColourSwatch } from '@/components/colours/ColourSwatch';
+import { HStack, VStack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { createStylesHook } from '@/hooks/useTheme';
+import type { PartsLine } from '@/lib/totals/partsLine';
+import { SPACING } from '@/theme/metrics';
+
+const ART_WIDTH = 64;
+const SWATCH_SIZE = 22;
+
+/** Draws the line's end or colour. A line of several colours gets their swatches, overlapping. */
+function LineArt({ line: { end, colour, breakdown } }: { line: PartsLine }): ReactElement {
+  const styles = useStyles();
+  if (end) return <EndArt end={end} width={ART_WIDTH} />;
+  if (colour) return <ColourSwatch colour={colour} size={SWATCH_SIZE} />;
+  return (
+    <View style={styles.swatchPair}>
+      <ColourSwatch colour={breakdown[0]?.colour ?? null} size={15} />
+      <View style={styles.secondSwatch}>
+        <ColourSwatch colour={breakdown[1]?.colour ?? null} size={15} />
+      </View>
+    </View>
+  );
+}
+
+function LineText({ line, isPart }: { line: PartsLine; isPart?: boolean }): ReactElement {
+  const { name, detail, warning, amount, amountWithSpare } = line;
+  return (
+    <>
+      <VStack gap="none" grow>
+        <Text variant={isPart ? 'body' : 'control'}>{name}</Text>
+        {detail ? (
+          <Text variant="caption" color="quiet">
+            {detail}
+          </Text>
+        ) : null}
+        {warning ? (
+          <Text variant="label" color="caution">
+            {warning}
+          </Text>
+        ) : null}
+      </VStack>
+      <VStack gap="none" align="flex-end">
+        <Text variant={isPart ? 'body' : 'total'}>{amount}</Text>
+        {amountWithSpare ? (
+          <Text variant="caption" color="accent">{`${amountWithSpare} with spare`}</Text>
+        ) : null}
+      </VStack>
+    </>
+  );
+}
+
+export function PartsRow({ line }: { line: PartsLine }): ReactElement {
+  const styles = useStyles();
+  const paddingLeft = (line.end ? ART_WIDTH : SWATCH_SIZE) + SPACING.md;
+  return (
+    <VStack role="listitem" style={styles.row}>
+      <HStack gap="md">
+        <LineArt line={line} />
+        <LineText line={line} />
+      </HStack>
+      {line.breakdown.map((part) => (
+        <HStack key={part.id} style={{ paddingLeft }}>
+          {part.colour ? <ColourSwatch colour={part.colour} size={14} /> : null}
+          <LineText line={part} isPart />
+        </HStack>
+      ))}
+    </VStack>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { paddingVertical: 10, borderTopWidth: 1, borderTopColor: colors.well },
+  swatchPair: { width: SWATCH_SIZE, height: SWATCH_SIZE },
+  secondSwatch: { position: 'absolute', right: 0, bottom: 0 },
+}));

@@ -1,0 +1,54 @@
+import { useMemo } from 'react';
+import { useProject } from '@/hooks/useProject';
+import { useWrite } from '@/hooks/useWrite';
+import { describeCables } from '@/lib/cableList/wording';
+import { duplicateCable, moveCables, saveOwnOrder } from '@/lib/cableList/writeCableList';
+import type { Cable, CableDesign } from '@/lib/cables/cable';
+import { formatLabel } from '@/lib/cables/labels';
+import { addCables, deleteCables, updateCables } from '@/lib/cables/writeCables';
+import { listIds } from '@/lib/db/rows';
+
+/** Each write offers Undo, and resolves to whether it committed. */
+interface CableWrites {
+  addCables(designs: readonly CableDesign[]): Promise<boolean>;
+  duplicateCable(cable: Cable): Promise<boolean>;
+  updateCables(cables: readonly Cable[], patch: Partial<CableDesign>): Promise<boolean>;
+  moveCables(cables: readonly Cable[], nextId: string | null): Promise<boolean>;
+  saveOwnOrder(cables: readonly Cable[]): Promise<boolean>;
+  deleteCables(cables: readonly Cable[]): Promise<boolean>;
+}
+
+export function useCableWrites(): CableWrites {
+  const write = useWrite();
+  const projectId = useProject().id;
+  return useMemo<CableWrites>(
+    () => ({
+      addCables: (designs) =>
+        write((transaction) => addCables(transaction, projectId, designs), {
+          undoMessage: `Added ${describeCables(designs)}`,
+        }),
+      duplicateCable: (cable) =>
+        write((transaction) => duplicateCable(transaction, cable), {
+          undoMessage: `Duplicated ${formatLabel(cable)}`,
+        }),
+      updateCables: (cables, patch) =>
+        write((transaction) => updateCables(transaction, listIds(cables), patch), {
+          undoMessage: `Changed ${describeCables(cables)}`,
+        }),
+      moveCables: (cables, nextId) =>
+        write(
+          (transaction) => moveCables(transaction, projectId, new Set(listIds(cables)), nextId),
+          { undoMessage: `Moved ${describeCables(cables)}` },
+        ),
+      saveOwnOrder: (cables) =>
+        write((transaction) => saveOwnOrder(transaction, listIds(cables)), {
+          undoMessage: 'Saved as your own order',
+        }),
+      deleteCables: (cables) =>
+        write((transaction) => deleteCables(transaction, listIds(cables)), {
+          undoMessage: `Deleted ${describeCables(cables)}`,
+        }),
+    }),
+    [write, projectId],
+  );
+}

@@ -1,0 +1,34 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { difference } from 'es-toolkit';
+import { useEffect, useRef } from 'react';
+import type { RefObject } from 'react';
+import { listIds } from '@/lib/db/rows';
+import type { CableQuery } from './useCableQuery';
+
+/** Returns a list ref that scrolls to the top for new criteria, and to a cable that was just added. */
+export function useListScroll<Item extends { id: string }>(
+  items: readonly Item[],
+  { sortedCables, appliedCriteria }: CableQuery,
+): RefObject<FlashListRef<Item> | null> {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const previousCablesRef = useRef(sortedCables);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [appliedCriteria]);
+
+  useEffect(() => {
+    const list = listRef.current;
+    const previousCables = previousCablesRef.current;
+    previousCablesRef.current = sortedCables;
+    if (!list || sortedCables.length <= previousCables.length) return;
+
+    const addedIds = new Set(difference(listIds(sortedCables), listIds(previousCables)));
+    const index = items.findIndex((item) => addedIds.has(item.id));
+    const { startIndex, endIndex } = list.computeVisibleIndices();
+    if (index === -1 || (index >= startIndex && index < endIndex)) return;
+    void list.scrollToIndex({ index, viewPosition: 0.4, animated: false });
+  }, [sortedCables, items]);
+
+  return listRef;
+}

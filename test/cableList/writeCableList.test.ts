@@ -1,0 +1,53 @@
+import { duplicateCable, moveCables, saveOwnOrder } from '@/lib/cableList/writeCableList';
+import { deleteCables } from '@/lib/cables/writeCables';
+import { listIds } from '@/lib/db/rows';
+import { storeCables } from './storedCables';
+
+const storeLabelledCables = (labels) => storeCables(...[...labels].map((label) => ({ label })));
+const joinLabels = (cables) => cables.map((cable) => cable.label).join('');
+
+describe('duplicateCable', () => {
+  it('inserts a copy after the cable, with the next free label and no progress', async () => {
+    const { cables, write, loadCables } = await storeCables(
+      { label: 'MIC-01', quantity: 4, cutCount: 4 },
+      { label: 'MIC-05', quantity: 2 },
+    );
+    await write((transaction) => duplicateCable(transaction, cables[0]));
+    expect(await loadCables()).toMatchObject([
+      { label: 'MIC-01', cutCount: 4 },
+      { label: 'MIC-07', quantity: 4, cutCount: 0 },
+      { label: 'MIC-05' },
+    ]);
+  });
+
+  it('gives the copy ends of its own', async () => {
+    const { cables, write, loadCables } = await storeCables({ label: 'MIC-01' });
+    await write((transaction) => duplicateCable(transaction, cables[0]));
+    await write((transaction) => deleteCables(transaction, listIds(cables)));
+    expect(await loadCables()).toMatchObject([{ label: 'MIC-02', endA: { connectorId: 'xlr-3' } }]);
+  });
+});
+
+describe('moveCables', () => {
+  it.each([
+    ['D', 'B', 'ADBCE'],
+    ['A', 'D', 'BCADE'],
+    ['AE', 'C', 'BAECD'],
+    ['AD', 'A', 'ADBCE'],
+    ['B', null, 'ACDEB'],
+  ])('moves %s to before %s, giving %s', async (movedLabels, nextLabel, expectedOrder) => {
+    const { projectId, cables, write, loadCables } = await storeLabelledCables('ABCDE');
+    const movedIds = new Set(listIds(cables.filter(({ label }) => movedLabels.includes(label))));
+    const nextId = cables.find(({ label }) => label === nextLabel)?.id ?? null;
+    await write((transaction) => moveCables(transaction, projectId, movedIds, nextId));
+    expect(joinLabels(await loadCables())).toBe(expectedOrder);
+  });
+});
+
+describe('saveOwnOrder', () => {
+  it('stores the given order', async () => {
+    const { cables, write, loadCables } = await storeLabelledCables('ABC');
+    await write((transaction) => saveOwnOrder(transaction, listIds(cables).reverse()));
+    expect(joinLabels(await loadCables())).toBe('CBA');
+  });
+});
