@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCatalog } from '@/hooks/useCatalog';
 import { getEndDrawing } from '@/lib/art';
 import type { CableEnd } from '@/lib/cables/cable';
 import { describeEnd } from '@/lib/cables/wording';
 import { CableHalf } from './CableHalf';
+
+/** Of the window's width. At a greater height, the two ends would leave no jacket between them. */
+const MAX_HEIGHT_RATIO = 0.11;
 
 interface CableDrawingProps {
   cable: { endA: CableEnd; endB: CableEnd; jacketColour: string | null; collar: string | null };
@@ -15,6 +18,7 @@ interface CableDrawingProps {
 /** A cable from end to end, with its jacket, collar and heatshrink in their colours. */
 export function CableDrawing({ cable, height = 34 }: CableDrawingProps): ReactElement {
   const catalog = useCatalog();
+  const maxHeight = Math.round(useWindowDimensions().width * MAX_HEIGHT_RATIO);
   const renderHalf = (letter: 'A' | 'B', end: CableEnd): ReactElement => (
     <CableHalf
       accessibleName={`End ${letter}: ${describeEnd(end, catalog)}`}
@@ -27,7 +31,7 @@ export function CableDrawing({ cable, height = 34 }: CableDrawingProps): ReactEl
     />
   );
   return (
-    <View style={[styles.cable, { height }]}>
+    <View style={[styles.cable, { height, maxHeight }]}>
       {renderHalf('A', cable.endA)}
       {renderHalf('B', cable.endB)}
     </View>

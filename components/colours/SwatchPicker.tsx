@@ -56,7 +56,8 @@ export function SwatchPicker({
 
 const useStyles = createStylesHook((colors) => ({
   swatches: { paddingTop: SPACING.xs },
-  target: { alignItems: 'center' },
+  // Six to a row on a phone, and one row in a wide panel.
+  target: { alignItems: 'center', width: '16.6%', maxWidth: 54 },
   ring: { padding: 3, borderWidth: 2, borderRadius: RADIUS.pill, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.ink },
 }));

@@ -18,6 +18,11 @@ interface OptionTileProps {
   children: ReactNode;
 }
 
+/** Inserts a zero-width space, so that "Green/yellow" wraps between its words in a narrow tile. */
+function allowBreakAfterSlash(label: string): string {
+  return label.replace(/\/(?=[a-z])/g, '/\u200B');
+}
+
 /** A cell of a `Grid` whose options are chosen by their pictures. Its name is its label. */
 export function OptionTile({
   label,
@@ -41,7 +46,7 @@ export function OptionTile({
       <HStack gap="xs" style={styles.label}>
         {isSelected ? <Icon icon={Check} size={16} /> : null}
         <Text variant={isSelected ? 'control' : 'medium'} align="center">
-          {label}
+          {allowBreakAfterSlash(label)}
         </Text>
       </HStack>
       {description ? (

@@ -74,3 +74,11 @@ test('a collar takes the user’s own words, and can be cleared', async ({ page 
   await chooseColour(page, 'Collar', 'None');
   await expect(findPickerField(page, 'Collar')).toContainText('None');
 });
+
+test('closing the collar picker asks before it drops typed words', async ({ page }) => {
+  await findPickerField(page, 'Collar').click();
+  await fillFields(page, { 'Or in your own words': 'Numbered ring' });
+  await pressButton(findOverlay(page), 'Close');
+  await pressButton(page, 'Keep editing');
+  await expect(findButton(page, 'Use “Numbered ring”')).toBeVisible();
+});

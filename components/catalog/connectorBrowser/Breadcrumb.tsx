@@ -17,20 +17,23 @@ interface BreadcrumbProps {
 export function Breadcrumb({ families, connector, onOpenFamily }: BreadcrumbProps): ReactElement {
   const links = [{ id: null, name: 'Families' }, ...(connector ? families : families.slice(0, -1))];
   return (
-    <HStack role="navigation" aria-label="Breadcrumb" gap="none" wrap style={styles.row}>
+    <HStack role="navigation" aria-label="Breadcrumb" gap="none" wrap>
       {links.map(({ id, name }) => (
-        <HStack key={id} gap="xs">
-          <Touchable onPress={() => onOpenFamily(id)}>
-            <Text variant="control" color="accent" align="center">
-              {name}
-            </Text>
-          </Touchable>
+        <Touchable key={id} onPress={() => onOpenFamily(id)} style={styles.link}>
+          <Text variant="control" color="accent">
+            {name}
+          </Text>
           <Icon icon={ChevronRight} size={16} />
-        </HStack>
+        </Touchable>
       ))}
-      <Text variant="control">{(connector ?? families.at(-1))?.name}</Text>
+      <Text variant="control" style={styles.current}>
+        {(connector ?? families.at(-1))?.name}
+      </Text>
     </HStack>
   );
 }
 
-const styles = StyleSheet.create({ row: { columnGap: 4 } });
+const styles = StyleSheet.create({
+  link: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%', paddingRight: 6 },
+  current: { paddingVertical: 6 },
+});

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ConnectorArt } from '@/components/art/ConnectorArt';
 import { Columns } from '@/components/ui/Columns';
 import { OptionTile } from '@/components/ui/OptionTile';
+import { HStack, VStack } from '@/components/ui/Stack';
 import type { Connector, Gender } from '@/lib/catalog/catalog';
 import { describeConnector, getGenderHint, getGenderLabel } from '@/lib/catalog/wording';
+import { SPACING } from '@/theme/metrics';
 
 interface GenderStepProps {
   connector: Connector;
@@ -19,6 +21,7 @@ export function GenderStep({
   onChange,
 }: GenderStepProps): ReactElement {
   const hasChoice = connector.genders.length > 1;
+  const ArtStack = hasChoice ? VStack : HStack;
   return (
     <View role="radiogroup" aria-label={hasChoice ? 'Gender' : 'Chosen connector'}>
       <Columns>
@@ -30,11 +33,20 @@ export function GenderStep({
             isSelected={!hasChoice || gender === selectedGender}
             onPress={() => onChange(gender)}
           >
-            <ConnectorArt artKey={connector.artKey} gender={gender} width={128} />
-            <ConnectorArt artKey={connector.artKey} gender={gender} view="face" width={64} />
+            <ArtStack
+              gap={hasChoice ? 'xs' : 'xl'}
+              align="center"
+              justify="center"
+              style={styles.art}
+            >
+              <ConnectorArt artKey={connector.artKey} gender={gender} width={128} />
+              <ConnectorArt artKey={connector.artKey} gender={gender} view="face" width={64} />
+            </ArtStack>
           </OptionTile>
         ))}
       </Columns>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ art: { alignSelf: 'stretch', paddingHorizontal: SPACING.xs } });

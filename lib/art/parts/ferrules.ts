@@ -5,6 +5,7 @@ import { drawWires } from './cable';
 import { drawText } from './lettering';
 
 const MAX_DRAWN_FERRULES = 5;
+const MAX_UPRIGHT_FERRULES = 3;
 
 /** A tube and its funnel, from x 8 to 40. */
 function drawFerrule(): Figure {
@@ -26,11 +27,10 @@ export function drawFerrulesSide(conductorCount: number): Figure {
 
 /** Seen end-on, a ferrule is only a ring, so the face shows ferrules upright. */
 export function drawFerrulesFace(conductorCount: number): Figure {
-  const drawnCount = Math.min(conductorCount, 3);
-  return rotateFigure(
-    repeatAtRows(moveFigure(drawFerrule(), -4, 0), spaceEvenly(drawnCount, 11.5)),
-    90,
-  );
+  const upright = rotateFigure(moveFigure(drawFerrule(), -4, 0), 90);
+  return conductorCount > MAX_UPRIGHT_FERRULES
+    ? [moveFigure(upright, -13, 0), drawText(`×${conductorCount}`, 26)]
+    : spaceEvenly(conductorCount, 11.5, 0).map((dx) => moveFigure(upright, dx, 0));
 }
 
 /** A small ferrule above the boot, for a connector whose shell hides its terminals. */
