@@ -1,4 +1,5 @@
 import { AMP_SCREENS } from './ampScreens';
+import { ART_SCREENS } from './artScreens';
 import { BACKUP_SCREENS } from './backupScreens';
 import { CABLE_EDITOR_SCREENS } from './cableEditorScreens';
 import { CABLE_LIST_SCREENS } from './cableListScreens';
@@ -21,6 +22,7 @@ export const SCREENS = [
   ...CABLE_EDITOR_SCREENS,
   ...CABLE_LIST_SCREENS,
   ...CATALOG_SCREENS,
+  ...ART_SCREENS,
   ...SCHEDULE_SCREENS,
   ...SURVEY_SCREENS,
   ...PHOTO_SCREENS,
