@@ -1,17 +1,15 @@
-import { union } from 'es-toolkit';
+import { union, uniqBy } from 'es-toolkit';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Spline from 'lucide-react-native/icons/spline';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
-import { OptionRow } from '@/components/ui/OptionRow';
 import { Overlay } from '@/components/ui/overlays/Overlay';
-import { Sheet } from '@/components/ui/overlays/Sheet';
+import { useOverlays } from '@/hooks/useOverlays';
 import { useLengthUnit, useProjectTables } from '@/hooks/useProject';
-import { describeFromTo } from '@/lib/cables/wording';
-import { ESTIMATE_TABLES, findEstimateBasis, listMatchingRoutes } from '@/lib/survey/estimateBasis';
-import type { MeasuredRoute, RoomPair } from '@/lib/survey/estimateBasis';
+import { ESTIMATE_TABLES, listEstimateBases, listMatchingRoutes } from '@/lib/survey/estimateBasis';
+import type { EstimateBasis, RoomPair } from '@/lib/survey/estimateBasis';
 import { formatLength } from '@/lib/units/length';
 import { ESTIMATE_TITLE, EstimatePanel } from './routes/EstimatePanel';
 
@@ -30,64 +28,62 @@ export function LengthSuggestions({
 }: LengthSuggestionsProps): ReactElement | null {
   const tables = useProjectTables(ESTIMATE_TABLES);
   const unit = useLengthUnit();
-  const [openPicker, setOpenPicker] = useState<'estimate' | 'routes' | null>(null);
-  const basis = useMemo(
-    () => findEstimateBasis(tables, { fromRoomId, toRoomId }),
+  const { showMenu } = useOverlays();
+  const [openBasis, setOpenBasis] = useState<EstimateBasis>();
+  const bases = useMemo(
+    () => listEstimateBases(tables, { fromRoomId, toRoomId }),
     [tables, fromRoomId, toRoomId],
   );
-  const routes = union(
-    listMatchingRoutes(tables.measuredRoutes, { fromRoomId, toRoomId }),
-    tables.measuredRoutes,
-  );
-  if (!basis && routes.length === 0) return null;
+  const matchingRoutes = listMatchingRoutes(tables.measuredRoutes, { fromRoomId, toRoomId });
+  const routeItems = union(matchingRoutes, tables.measuredRoutes).map(({ id, name, length }) => ({
+    id,
+    label: `${name}, ${formatLength(length, unit)}`,
+    icon: Spline,
+    onPress: () => onPick({ length, estimated: false }),
+  }));
+  if (bases.length === 0 && routeItems.length === 0) return null;
 
-  const closePicker = (): void => setOpenPicker(null);
-  const pickRoute = ({ length }: MeasuredRoute): void => onPick({ length, estimated: false });
-  const describeRoute = ({ name, length }: MeasuredRoute): string =>
-    `${name}, ${formatLength(length, unit)}`;
+  function startEstimate(): void {
+    if (bases.length === 1) return setOpenBasis(bases[0]);
+    const items = bases.map((basis) => ({
+      label: basis.rooms.map((room) => room.name).join(', '),
+      icon: Ruler,
+      onPress: () => setOpenBasis(basis),
+    }));
+    showMenu({ title: 'Estimate in which room?', items });
+  }
 
   return (
     <>
       <ChipRow>
-        {basis ? (
+        {bases.length > 0 ? (
           <Chip
             label="Estimate"
             accessibleName={ESTIMATE_TITLE}
             leading={<Icon icon={Ruler} size={16} />}
-            onPress={() => setOpenPicker('estimate')}
+            onPress={startEstimate}
           />
         ) : null}
-        {routes.slice(0, MAX_ROUTE_CHIP_COUNT).map((route) => (
-          <Chip
-            key={route.id}
-            label={describeRoute(route)}
-            leading={<Icon icon={Spline} size={16} />}
-            onPress={() => pickRoute(route)}
-          />
+        {routeItems.slice(0, MAX_ROUTE_CHIP_COUNT).map(({ id, label, icon, onPress }) => (
+          <Chip key={id} label={label} leading={<Icon icon={icon} size={16} />} onPress={onPress} />
         ))}
-        {routes.length > MAX_ROUTE_CHIP_COUNT ? (
-          <Chip label="All measured routes" onPress={() => setOpenPicker('routes')} />
+        {routeItems.length > MAX_ROUTE_CHIP_COUNT ? (
+          <Chip
+            label="All measured routes"
+            onPress={() =>
+              showMenu({
+                title: 'Measured routes',
+                items: uniqBy(routeItems, (item) => item.label),
+              })
+            }
+          />
         ) : null}
       </ChipRow>
-      {openPicker === 'routes' ? (
-        <Sheet title="Measured routes" onClosed={closePicker}>
-          {(close) =>
-            routes.map((route) => (
-              <OptionRow
-                key={route.id}
-                label={describeRoute(route)}
-                description={describeFromTo(route, tables.rooms)}
-                onPress={() => close(() => pickRoute(route))}
-              />
-            ))
-          }
-        </Sheet>
-      ) : null}
-      {openPicker === 'estimate' && basis ? (
-        <Overlay title={ESTIMATE_TITLE} onClosed={closePicker}>
+      {openBasis ? (
+        <Overlay title={ESTIMATE_TITLE} onClosed={() => setOpenBasis(undefined)}>
           {(close) => (
             <EstimatePanel
-              basis={basis}
+              basis={openBasis}
               unit={unit}
               onPick={(length) => close(() => onPick({ length, estimated: true }))}
               onClose={close}

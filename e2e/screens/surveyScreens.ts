@@ -4,6 +4,7 @@ import {
   addRooms,
   openArea,
   openEmptySurvey,
+  openHallEstimate,
   openSampleSurvey,
   pressRoomMenuItem,
   pressSurveyMenuItem,
@@ -165,4 +166,5 @@ export const SURVEY_SCREENS: ScreenEntry[] = [
       await findCard(page, 'Rack to left speaker').click();
     },
   },
+  { name: 'survey-estimate', open: openHallEstimate },
 ];

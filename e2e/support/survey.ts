@@ -10,6 +10,7 @@ import {
   pressButton,
   pressOption,
   pressTab,
+  SCHOOL_HALL,
 } from './app';
 import { expect } from './test';
 
@@ -30,6 +31,14 @@ export async function openSampleSurvey(page: Page, projectName?: string) {
 export async function openEmptySurvey(page: Page) {
   await openEmptyProject(page, { unit: 'm' });
   await pressTab(page, 'Survey');
+}
+
+/** Opens the length estimate of a new cable in the sample school hall. */
+export async function openHallEstimate(page: Page) {
+  await openSampleProject(page, SCHOOL_HALL);
+  await pressTab(page, 'Cables');
+  await pressButton(page, 'Add cable');
+  await pressButton(page, 'Estimate from room size');
 }
 
 export async function showPage(page: Page, pageName: string) {

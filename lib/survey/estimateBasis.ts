@@ -80,7 +80,7 @@ function findRackRouteBasis(tables: EstimateTables, rooms: readonly Room[]): Est
     : createBasis(tables, [remoteRoom], { name: `${remoteRoom.name} to the rack`, length });
 }
 
-export function findEstimateBasis(tables: EstimateTables, pair: RoomPair): EstimateBasis | null {
+function findEstimateBasis(tables: EstimateTables, pair: RoomPair): EstimateBasis | null {
   const rooms = compact(
     listRoomIds(pair).map((roomId) => tables.rooms.find((room) => room.id === roomId)),
   );
@@ -94,6 +94,13 @@ export function findEstimateBasis(tables: EstimateTables, pair: RoomPair): Estim
     rooms.filter((room) => room.surveyed),
     route,
   );
+}
+
+/** A cable that names no room can be estimated within any room that has its size. */
+export function listEstimateBases(tables: EstimateTables, pair: RoomPair): EstimateBasis[] {
+  if (listRoomIds(pair).length > 0) return compact([findEstimateBasis(tables, pair)]);
+  const surveyedRooms = tables.rooms.filter((room) => room.surveyed);
+  return compact(surveyedRooms.map((room) => createBasis(tables, [room], null)));
 }
 
 /** Starts from the commonest run: a floor rack to the ceiling at mid-room. */
