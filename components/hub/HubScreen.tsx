@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { CablesHubCard } from '@/components/cables/CablesHubCard';
 import { ExportHubCard } from '@/components/export/ExportHubCard';
 import { SurveyHubCard } from '@/components/survey/SurveyHubCard';
 import { Grid } from '@/components/ui/Grid';
@@ -31,6 +32,7 @@ export function HubScreen(): ReactElement {
         />
       }
     >
+      <CablesHubCard />
       <SurveyHubCard />
       <Grid columnCount={width < THREE_COLUMN_MIN_WIDTH ? 2 : 3}>
         {HUB_SECTIONS.map((section) => (
