@@ -18,7 +18,7 @@ const ART_WIDTH = 84;
 
 /** These types have no cores to draw, so the face of their usual connector stands for them. */
 const FACE_ART_KEYS_BY_CABLE_TYPE: Record<string, string> = {
-  fibre: 'lc-duplex-upc',
+  fibre: 'opticalcon-duo',
   display: 'hdmi',
   usb: 'usb-a',
 };

@@ -2,17 +2,15 @@ import type { FlashListRef } from '@shopify/flash-list';
 import Cable from 'lucide-react-native/icons/cable';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Plug from 'lucide-react-native/icons/plug';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { IconDrawing } from '@/components/ui/EmptyState';
 import { toOptions } from '@/components/ui/option';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useOverlays } from '@/hooks/useOverlays';
-import type { Catalog } from '@/lib/catalog/catalog';
-import { listFamilyItems, toEntryItems } from '@/lib/catalog/listItems';
+import { listCableItems, listConnectorItems } from '@/lib/catalog/listItems';
 import type { CatalogItem } from '@/lib/catalog/listItems';
-import { searchCableSpecs, searchConnectors } from '@/lib/catalog/search';
 import { formatCount, joinDetails } from '@/lib/text/phrases';
 import { CatalogListScreen } from './CatalogListScreen';
 import { useEntryActions } from './useEntryActions';
@@ -33,17 +31,6 @@ const ADD_CHOICES = [
   { kind: 'connectorFamilies', label: 'New connector family', icon: FolderPlus },
 ] as const;
 
-function listTabItems(tab: Tab, query: string, catalog: Catalog): CatalogItem[] {
-  if (tab === 'connectors') {
-    return query
-      ? toEntryItems('connectors', searchConnectors(query, catalog))
-      : listFamilyItems(null, catalog);
-  }
-  return query
-    ? toEntryItems('cableSpecs', searchCableSpecs(query, catalog))
-    : toEntryItems('cableTypes', catalog.cableTypes.all);
-}
-
 export function CatalogScreen(): ReactElement {
   const catalog = useCatalog();
   const entryActions = useEntryActions();
@@ -51,7 +38,8 @@ export function CatalogScreen(): ReactElement {
   const listRef = useRef<FlashListRef<CatalogItem>>(null);
   const [tab, setTab] = useState<Tab>('cables');
   const [query, setQuery] = useState('');
-  const items = useMemo(() => listTabItems(tab, query.trim(), catalog), [tab, query, catalog]);
+  const items =
+    tab === 'cables' ? listCableItems(query, catalog) : listConnectorItems(query, catalog);
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [tab, query]);
 

@@ -9,6 +9,9 @@ const JACKET_RADIUS = 18;
 const SHIELD_RADIUS = 14.5;
 const BUNDLE_RADIUS = 12;
 const SINGLE_CORE_RADIUS = 8;
+const FIRST_CORE_ANGLE = -Math.PI / 4;
+/** The conductor's share of an insulated core's radius. */
+const CONDUCTOR_RATIO = 0.6;
 /** More cores than this would be too small to tell apart. */
 const MAX_DRAWN_CORE_COUNT = 10;
 
@@ -18,7 +21,7 @@ function layOutCores(coreCount: number): { cx: number; cy: number; r: number }[]
   const sine = Math.sin(Math.PI / coreCount);
   const ringRadius = BUNDLE_RADIUS / (1 + sine);
   return Array.from({ length: coreCount }, (_, index) => {
-    const angle = (2 * Math.PI * index) / coreCount;
+    const angle = FIRST_CORE_ANGLE + (2 * Math.PI * index) / coreCount;
     return {
       cx: ringRadius * Math.cos(angle),
       cy: ringRadius * Math.sin(angle),
@@ -48,7 +51,7 @@ export const CrossSection = memo(function CrossSection({ spec }: { spec: CableSp
         {cores.map((core, index) => (
           <G key={index}>
             <Circle {...core} />
-            <Circle {...core} r={core.r * 0.45} fill={accent} stroke="none" />
+            <Circle {...core} r={core.r * CONDUCTOR_RATIO} fill={accent} stroke="none" />
           </G>
         ))}
       </Svg>

@@ -44,7 +44,7 @@ export function useEntryActions(): EntryActions {
     }
     showDialog({
       title: `${entry.name} is in use`,
-      message: ['It can be deleted once none of these use it.', ...uses].join('\n\n'),
+      message: ['To delete it, first change or delete these.', ...uses].join('\n\n'),
       actions: [],
       cancelLabel: 'OK',
     });

@@ -54,6 +54,9 @@ test('entries added inside the pickers keep the draft, and cannot be deleted whi
   await chooseOption(page, 'Cable type', 'New cable type');
   await saveEntry(page, { 'New cable type name': 'Intercom' });
   await expect(findPickerField(page, 'Cable type')).toContainText('Intercom');
+  // Saving the inner form must leave the cable's own leave guard in force.
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Keep editing');
 
   await findPickerField(page, 'End A').click();
   await pressButton(page, 'XLR');

@@ -64,18 +64,20 @@ export function listConnectorDetails(connector: Connector, catalog: Catalog): De
 }
 
 /** The line under an entry's name in a list. */
-export function summarizeEntry({ kind, entry }: EntryItem, catalog: Catalog): string {
+export function summarizeEntry(
+  { kind, entry, isSearchResult }: EntryItem,
+  catalog: Catalog,
+): string {
   switch (kind) {
     case 'cableTypes':
       return formatCount(
         catalog.cableSpecs.all.filter((spec) => spec.cableTypeId === entry.id).length,
         'cable',
       );
-    case 'cableSpecs':
-      return joinDetails(
-        catalog.cableTypes.getById(entry.cableTypeId).name,
-        describeCableFigures(entry),
-      );
+    case 'cableSpecs': {
+      const typeName = catalog.cableTypes.getById(entry.cableTypeId).name;
+      return joinDetails(isSearchResult && typeName, describeCableFigures(entry)) || typeName;
+    }
     case 'connectorFamilies':
       return formatCount(listFamilyConnectors(entry.id, catalog).length, 'connector');
     case 'connectors':

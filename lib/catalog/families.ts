@@ -19,8 +19,8 @@ export function listFamilyPath(familyId: string | null, catalog: Catalog): Conne
   return family ? compact([catalog.connectorFamilies.findById(family.parentId), family]) : [];
 }
 
-export function findRootFamilyId(connector: Connector, catalog: Catalog): string | undefined {
-  return listFamilyPath(connector.familyId, catalog)[0]?.id;
+export function findRootFamilyId({ familyId }: Connector, catalog: Catalog): string {
+  return catalog.connectorFamilies.getById(familyId).parentId ?? familyId;
 }
 
 /** Lists the steps of the drill-down that lead to a family, for a breadcrumb. */

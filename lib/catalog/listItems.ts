@@ -1,15 +1,17 @@
 // The rows of the Catalogue's lists.
+import { partition } from 'es-toolkit';
 import type { Row } from '@/lib/db/tables';
 import type { Catalog, CatalogTableName } from './catalog';
 import { listFamilyContents } from './families';
+import { searchCableSpecs, searchConnectors } from './search';
 
 export type EntryItem<Name extends CatalogTableName = CatalogTableName> = {
-  [Table in Name]: { id: string; kind: Table; entry: Row<Table> };
+  [Table in Name]: { id: string; kind: Table; entry: Row<Table>; isSearchResult?: boolean };
 }[Name];
 
 export type CatalogItem = EntryItem | { id: string; kind: 'heading'; title: string };
 
-export function toEntryItems<Name extends CatalogTableName>(
+function toEntryItems<Name extends CatalogTableName>(
   kind: Name,
   entries: readonly Row<Name>[],
 ): EntryItem<Name>[] {
@@ -19,6 +21,24 @@ export function toEntryItems<Name extends CatalogTableName>(
 function addHeading(title: string | undefined, items: CatalogItem[]): CatalogItem[] {
   if (title === undefined || items.length === 0) return items;
   return [{ id: `heading/${title}`, kind: 'heading', title }, ...items];
+}
+
+/** The user's own entries come first, so that one just added is in view. */
+function sortOwnFirst<Entry extends { builtIn: boolean }>(entries: readonly Entry[]): Entry[] {
+  return partition(entries, (entry) => !entry.builtIn).flat();
+}
+
+/** Lists the cables that match `query`, or the cable types when it is blank. */
+export function listCableItems(query: string, catalog: Catalog): CatalogItem[] {
+  if (query.trim() === '') return toEntryItems('cableTypes', sortOwnFirst(catalog.cableTypes.all));
+  const items = toEntryItems('cableSpecs', searchCableSpecs(query, catalog));
+  return items.map((item) => ({ ...item, isSearchResult: true }));
+}
+
+/** Lists the connectors that match `query`, or the families when it is blank. */
+export function listConnectorItems(query: string, catalog: Catalog): CatalogItem[] {
+  if (query.trim() === '') return listFamilyItems(null, catalog);
+  return toEntryItems('connectors', searchConnectors(query, catalog));
 }
 
 export function listCableTypeItems(cableTypeId: string, catalog: Catalog): CatalogItem[] {
@@ -39,7 +59,7 @@ export function listFamilyItems(familyId: string | null, catalog: Catalog): Cata
     (family) => family.parentId === familyId && !(family.isHeading && family.builtIn),
   );
   return [
-    ...toEntryItems('connectorFamilies', families),
+    ...toEntryItems('connectorFamilies', sortOwnFirst(families)),
     ...listFamilyContents(familyId, catalog).groups.flatMap(({ heading, connectors }) =>
       addHeading(heading?.name, toEntryItems('connectors', connectors)),
     ),

@@ -1,84 +1,75 @@
+import { memoize, uniq } from 'es-toolkit';
 import type { CableSpec, Catalog, Connector } from './catalog';
 import { listFamilyPath } from './families';
 import { memoizeByCatalog } from './memoizeByCatalog';
 import {
-  joinTokens,
   listCableSpellings,
   listConnectorSpellings,
   listNames,
+  listSuffixKeys,
   normalizeName,
-  tokenizeName,
   toSpellingKey,
 } from './spellings';
 import { describeCableFigures } from './wording';
 
-interface SearchTerms {
-  exactKeys: Set<string>;
-  /** Every spelling from each of its tokens onwards, with a space before each. */
-  ownText: string;
-  /** The same for `ownText` together with the entry's family or type. */
-  fullText: string;
+interface SearchSource<Entry> {
+  listEntries(catalog: Catalog): readonly Entry[];
+  listSpellings(entry: Entry, catalog: Catalog): string[];
+  /** Words that describe the entry without naming it, such as its family. */
+  listContext(entry: Entry, catalog: Catalog): string[];
 }
 
 const FERRULE_NAMES = ['ferrules', 'bootlace', 'cord end'];
 
-function buildSearchText(spellings: readonly string[]): string {
-  return spellings
-    .map(tokenizeName)
-    .flatMap((tokens) => tokens.map((_, index) => ` ${joinTokens(tokens.slice(index))}`))
-    .join('');
-}
-
-function buildSearchTerms(spellings: readonly string[], context: readonly string[]): SearchTerms {
-  const ownText = buildSearchText(spellings);
-  return {
-    exactKeys: new Set(spellings.map(toSpellingKey)),
-    ownText,
-    fullText: ownText + buildSearchText(context),
-  };
+function hasPrefix(keys: readonly string[], prefix: string): boolean {
+  return keys.some((key) => key.startsWith(prefix));
 }
 
 /** Creates a search that ranks exact names first, then phrases, then entries with every word. */
 function createSearch<Entry>(
-  listEntries: (catalog: Catalog) => readonly Entry[],
-  getTerms: (entry: Entry, catalog: Catalog) => SearchTerms,
+  source: SearchSource<Entry>,
 ): (query: string, catalog: Catalog) => Entry[] {
-  const getIndex = memoizeByCatalog((catalog) =>
-    listEntries(catalog).map((entry) => ({ entry, ...getTerms(entry, catalog) })),
-  );
+  const getIndex = memoizeByCatalog((catalog) => {
+    const listKeys = memoize(listSuffixKeys);
+    return source.listEntries(catalog).map((entry) => {
+      const keysBySpelling = source.listSpellings(entry, catalog).map(listKeys);
+      const ownKeys = keysBySpelling.flat();
+      const allKeys = ownKeys.concat(...source.listContext(entry, catalog).map(listKeys));
+      return { entry, exactKeys: keysBySpelling.map((keys) => keys[0]), ownKeys, allKeys };
+    });
+  });
   return (query, catalog) => {
+    if (query.trim() === '') return [...source.listEntries(catalog)];
     const phrase = toSpellingKey(query);
-    if (phrase === '') return query.trim() === '' ? [...listEntries(catalog)] : [];
-    const index = getIndex(catalog);
+    if (phrase === '') return [];
     const words = normalizeName(query).split(/\s+/).map(toSpellingKey);
+    const index = getIndex(catalog);
     const matches = [
-      ...index.filter(({ exactKeys }) => exactKeys.has(phrase)),
-      ...index.filter(({ ownText }) => ownText.includes(` ${phrase}`)),
-      ...index.filter(({ fullText }) => words.every((word) => fullText.includes(` ${word}`))),
+      ...index.filter(({ exactKeys }) => exactKeys.includes(phrase)),
+      ...index.filter(({ ownKeys }) => hasPrefix(ownKeys, phrase)),
+      ...index.filter(({ allKeys }) => words.every((word) => hasPrefix(allKeys, word))),
     ];
-    return [...new Set(matches.map(({ entry }) => entry))];
+    return uniq(matches).map(({ entry }) => entry);
   };
 }
 
 /** Finds connectors by name, trade name or family, best first. An empty query gives them all. */
-export const searchConnectors = createSearch<Connector>(
-  (catalog) => catalog.connectors.all,
-  (connector, catalog) =>
-    buildSearchTerms(
-      listConnectorSpellings(connector).map(({ text }) => text),
-      listFamilyPath(connector.familyId, catalog).flatMap(listNames),
-    ),
-);
+export const searchConnectors = createSearch<Connector>({
+  listEntries: (catalog) => catalog.connectors.all,
+  listSpellings: (connector) => listConnectorSpellings(connector).map(({ text }) => text),
+  listContext: (connector, catalog) =>
+    listFamilyPath(connector.familyId, catalog).flatMap(listNames),
+});
 
 /** Finds cables by name, part number, type or figure, best first. An empty query gives them all. */
-export const searchCableSpecs = createSearch<CableSpec>(
-  (catalog) => catalog.cableSpecs.all,
-  (spec, catalog) =>
-    buildSearchTerms(listCableSpellings(spec, catalog), [
-      ...listNames(catalog.cableTypes.getById(spec.cableTypeId)),
-      ...describeCableFigures(spec).split(' · '),
-    ]),
-);
+export const searchCableSpecs = createSearch<CableSpec>({
+  listEntries: (catalog) => catalog.cableSpecs.all,
+  listSpellings: listCableSpellings,
+  listContext: (spec, catalog) => [
+    ...listNames(catalog.cableTypes.getById(spec.cableTypeId)),
+    describeCableFigures(spec),
+  ],
+});
 
 /** A ferrule is a kind of end and not a connector, so a connector search offers it separately. */
 export function isFerruleQuery(query: string): boolean {

@@ -14,6 +14,7 @@ const NEMA_GENDER_LETTERS: Record<Gender, string[]> = { m: ['p'], f: ['r'], none
 
 /** A number with its point or slash ("3.81", "1/4"), or a run of letters. */
 const TOKEN = /\d+(?:[./]\d+)*|\p{L}+/gu;
+const NUMBER_START = /^\d/;
 
 /** Folds case, symbols and decimal commas, and drops the unit of a size in inches. */
 export function normalizeName(text: string): string {
@@ -25,22 +26,24 @@ export function normalizeName(text: string): string {
     .replace(/(\d) ?(?:inch|in)\b/g, '$1 ');
 }
 
-/** Splits text into lower-case words and numbers: "RJ-45" and "rj45" both give "rj", "45". */
-export function tokenizeName(text: string): string[] {
-  return normalizeName(text).match(TOKEN) ?? [];
-}
-
-/** Joins tokens without spaces, except between two numbers, which must not merge into one. */
-export function joinTokens(tokens: readonly string[]): string {
-  return tokens
-    .join(' ')
-    .replace(/(\d) (?=\d)/g, '$1/')
-    .replaceAll(' ', '');
+/**
+ * Lists the text from each of its tokens onwards, without spacing: "RJ-45 plug" gives "rj45plug",
+ * "45plug" and "plug". A slash keeps two adjacent numbers from merging into one.
+ */
+export function listSuffixKeys(text: string): string[] {
+  const tokens = normalizeName(text).match(TOKEN) ?? [];
+  const keys: string[] = [];
+  for (const token of tokens.reverse()) {
+    const suffix = keys[0] ?? '';
+    const separator = NUMBER_START.test(token) && NUMBER_START.test(suffix) ? '/' : '';
+    keys.unshift(token + separator + suffix);
+  }
+  return keys;
 }
 
 /** Returns a key that is equal for spellings that differ only in case, spacing or punctuation. */
 export function toSpellingKey(text: string): string {
-  return joinTokens(tokenizeName(text));
+  return listSuffixKeys(text)[0] ?? '';
 }
 
 export function listNames(entry: { name: string; aliases: readonly string[] }): string[] {

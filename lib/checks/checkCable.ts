@@ -1,16 +1,16 @@
-import { uniq } from 'es-toolkit';
 import type { CableEnd } from '@/lib/cables/cable';
+import { findHeatshrinkSize } from '@/lib/cables/heatshrink';
 import type { Catalog } from '@/lib/catalog/catalog';
 import { findRootFamilyId } from '@/lib/catalog/families';
 import type { CableDraft, CableFacts, EndFacts, ProjectFacts, Rule, RuleInfo } from './rule';
 import { RULES } from './rules';
 
-const END_KEYS = ['endA', 'endB'] as const;
+type EndKey = 'endA' | 'endB';
 
 export interface CableWarning extends RuleInfo {
   message: string;
   /** The ends at fault. Empty for a warning about the whole cable. */
-  endKeys: (typeof END_KEYS)[number][];
+  endKeys: EndKey[];
   /**
    * The entry of `acceptedWarnings` that accepts this warning. It includes the message, so that an
    * acceptance lapses when an edit makes the same rule find a different fault.
@@ -24,51 +24,59 @@ const NO_PROJECT_FACTS: ProjectFacts = { isLabelRepeated: false, isPlenumRequire
 function getEndFacts(end: CableEnd, catalog: Catalog): EndFacts {
   const connector =
     end.kind === 'connector' ? catalog.connectors.findById(end.connectorId) : undefined;
-  return { ...end, connector, rootFamilyId: connector && findRootFamilyId(connector, catalog) };
-}
-
-/** The same fault at both ends is one finding. */
-function applyRule(rule: Rule, facts: CableFacts): Pick<CableWarning, 'message' | 'endKeys'>[] {
-  if ('checkCable' in rule) {
-    const message = rule.checkCable(facts);
-    return message === null ? [] : [{ message, endKeys: [] }];
-  }
-  const messages = END_KEYS.map((endKey) => rule.checkEnd(facts[endKey], facts));
-  return uniq(messages.filter((message) => message !== null)).map((message) => ({
-    message,
-    endKeys: END_KEYS.filter((_, index) => messages[index] === message),
-  }));
+  return {
+    connector,
+    rootFamilyId: connector && findRootFamilyId(connector, catalog),
+    gender: end.gender,
+    connectorCount: end.connectorCount,
+    ferruleAwg: end.ferruleAwg,
+    ferruleConductors: end.ferruleConductors,
+    tubing: end.hsEnabled ? findHeatshrinkSize(end.hsSize) : undefined,
+  };
 }
 
 /** Lists a cable's warnings, accepted ones included, most serious first. */
 export function checkCable(
   cable: CableDraft,
   catalog: Catalog,
-  projectFacts = NO_PROJECT_FACTS,
+  { isLabelRepeated, isPlenumRequired } = NO_PROJECT_FACTS,
 ): CableWarning[] {
   const spec = catalog.cableSpecs.findById(cable.cableSpecId);
   const facts: CableFacts = {
-    ...projectFacts,
     cable,
     spec,
     cableType: spec && catalog.cableTypes.getById(spec.cableTypeId),
     endA: getEndFacts(cable.endA, catalog),
     endB: getEndFacts(cable.endB, catalog),
+    isLabelRepeated,
+    isPlenumRequired,
   };
-  return RULES.flatMap((rule) =>
-    applyRule(rule, facts).map((finding) => {
-      const { id, badge, severity } = rule;
-      const key = `${id}: ${finding.message}`;
-      return {
-        id,
-        badge,
-        severity,
-        ...finding,
-        key,
-        isAccepted: cable.acceptedWarnings.includes(key),
-      };
-    }),
-  );
+  const warnings: CableWarning[] = [];
+
+  function addWarning(
+    { id, badge, severity }: Rule,
+    message: string | null,
+    endKey?: EndKey,
+  ): void {
+    if (message === null) return;
+    const key = `${id}: ${message}`;
+    const endKeys = endKey ? [endKey] : [];
+    const isAccepted = cable.acceptedWarnings.includes(key);
+    // The same fault at both ends is one warning.
+    const sameWarning = warnings.find((warning) => warning.key === key);
+    if (sameWarning) sameWarning.endKeys.push(...endKeys);
+    else warnings.push({ id, badge, severity, message, endKeys, key, isAccepted });
+  }
+
+  for (const rule of RULES) {
+    if ('checkCable' in rule) {
+      addWarning(rule, rule.checkCable(facts));
+    } else {
+      addWarning(rule, rule.checkEnd(facts.endA, facts), 'endA');
+      addWarning(rule, rule.checkEnd(facts.endB, facts), 'endB');
+    }
+  }
+  return warnings;
 }
 
 const SEVERITY_WORDS = { danger: 'DANGER', caution: 'Check', note: 'Note' };

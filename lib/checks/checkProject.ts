@@ -11,7 +11,8 @@ import type { CableDraft, ProjectFacts } from './rule';
 /** Holds only the cables that have a warning which is not accepted. */
 export type WarningsByCableId = ReadonlyMap<string, readonly CableWarning[]>;
 
-interface CachedResult extends ProjectFacts {
+interface CachedResult {
+  facts: ProjectFacts;
   catalog: Catalog;
   warnings: CableWarning[];
 }
@@ -27,13 +28,13 @@ function listOpenWarnings(cable: Cable, catalog: Catalog, facts: ProjectFacts): 
   const cached = resultsByCable.get(cable);
   if (
     cached?.catalog === catalog &&
-    cached.isLabelRepeated === facts.isLabelRepeated &&
-    cached.isPlenumRequired === facts.isPlenumRequired
+    cached.facts.isLabelRepeated === facts.isLabelRepeated &&
+    cached.facts.isPlenumRequired === facts.isPlenumRequired
   ) {
     return cached.warnings;
   }
   const warnings = checkCable(cable, catalog, facts).filter((warning) => !warning.isAccepted);
-  resultsByCable.set(cable, { ...facts, catalog, warnings });
+  resultsByCable.set(cable, { facts, catalog, warnings });
   return warnings;
 }
 

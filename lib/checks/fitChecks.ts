@@ -1,5 +1,4 @@
 // Checks that the parts of one end physically fit the cable.
-import { findHeatshrinkSize } from '@/lib/cables/heatshrink';
 import { countWires, DOUBLED_CORE_AWG_STEP, findCoreAwg } from '@/lib/catalog/gauge';
 import { describeConstruction, describeGauge } from '@/lib/catalog/wording';
 import { formatLength } from '@/lib/units/length';
@@ -45,17 +44,16 @@ export const checkWireThickness: EndCheck = ({ connector, ferruleAwg }, { spec }
   return isFerruleTooThick ? `${ferruleAwg} AWG ferrules in ${terminal}` : null;
 };
 
-export const checkTightHeatshrink: EndCheck = ({ hsEnabled, hsSize }, { spec }) => {
-  const size = hsEnabled && findHeatshrinkSize(hsSize);
-  if (!size || !spec?.outerDiameter || size.bore > spec.outerDiameter) return null;
+export const checkTightHeatshrink: EndCheck = ({ tubing }, { spec }) => {
+  if (!tubing || !spec?.outerDiameter || tubing.bore > spec.outerDiameter) return null;
   const jacket = formatLength(spec.outerDiameter, 'mm');
-  return `${size.name} tubing will not pass over the ${jacket} jacket. Meant for a single core?`;
+  return `${tubing.name} tubing will not pass over the ${jacket} jacket. Meant for a single core?`;
 };
 
-export const checkLooseHeatshrink: EndCheck = ({ hsEnabled, hsSize }, { spec }) => {
-  const size = hsEnabled && findHeatshrinkSize(hsSize);
-  if (!size || !spec?.outerDiameter || size.bore / size.ratio <= spec.outerDiameter) return null;
-  const shrunkBore = formatLength(size.bore / size.ratio, 'mm');
+export const checkLooseHeatshrink: EndCheck = ({ tubing }, { spec }) => {
+  if (!tubing || !spec?.outerDiameter || tubing.bore / tubing.ratio <= spec.outerDiameter)
+    return null;
+  const shrunkBore = formatLength(tubing.bore / tubing.ratio, 'mm');
   const jacket = formatLength(spec.outerDiameter, 'mm');
-  return `${size.name} tubing stops at ${shrunkBore}, loose on the ${jacket} jacket`;
+  return `${tubing.name} tubing stops at ${shrunkBore}, loose on the ${jacket} jacket`;
 };

@@ -55,17 +55,19 @@ export const checkImpedance: EndCheck = ({ connector }, { spec }) => {
   return `${connector.impedanceOhms} Ω on ${spec.impedanceOhms} Ω cable`;
 };
 
+function isFullSizeXlr({ connector, rootFamilyId }: EndFacts): boolean {
+  return rootFamilyId === 'xlr' && connector?.familyId !== 'xlr-mini';
+}
+
 /** A cable does not record its signal, so a five-pole XLR is the only evidence of DMX. */
-export const checkDmxOnMicrophoneCable: EndCheck = ({ connector }, { cableType }) => {
-  const isXlr5 = connector?.familyId === 'xlr-standard' && connector.contactCount === 5;
+export const checkDmxOnMicrophoneCable: EndCheck = (end, { cableType }) => {
+  const isXlr5 = isFullSizeXlr(end) && end.connector?.contactCount === 5;
   if (!isXlr5 || cableType?.id !== 'microphone') return null;
   return 'XLR 5 on mic cable, which has the wrong impedance for DMX';
 };
 
 export const checkXlrGenders: CableCheck = ({ endA, endB }) => {
-  const areXlrCableEnds = [endA, endB].every(
-    ({ connector }) => connector?.familyId === 'xlr-standard' && !connector.isPanel,
-  );
-  if (!areXlrCableEnds || endA.gender === 'none' || endA.gender !== endB.gender) return null;
-  return `XLR ${endA.gender === 'm' ? 'male' : 'female'} at both ends`;
+  if (endA.gender === 'none' || endA.gender !== endB.gender) return null;
+  const areCableEnds = [endA, endB].every((end) => isFullSizeXlr(end) && !end.connector?.isPanel);
+  return areCableEnds ? `XLR ${endA.gender === 'm' ? 'male' : 'female'} at both ends` : null;
 };

@@ -1,4 +1,5 @@
 import type { CableDesign, CableEnd } from '@/lib/cables/cable';
+import type { HeatshrinkSize } from '@/lib/cables/heatshrink';
 import type { CableSpec, CableType, Connector } from '@/lib/catalog/catalog';
 
 export type Severity = 'danger' | 'caution' | 'note';
@@ -23,9 +24,14 @@ export interface ProjectFacts {
   isPlenumRequired: boolean;
 }
 
-export interface EndFacts extends CableEnd {
+export interface EndFacts extends Pick<
+  CableEnd,
+  'gender' | 'connectorCount' | 'ferruleAwg' | 'ferruleConductors'
+> {
   connector: Connector | undefined;
   rootFamilyId: string | undefined;
+  /** Undefined without heatshrink, and for a custom size. */
+  tubing: HeatshrinkSize | undefined;
 }
 
 export interface CableFacts extends ProjectFacts {

@@ -69,7 +69,7 @@ function findAnaloguePinout(end: CableEnd, farEnd: CableEnd, spec: CableSpec): P
 }
 
 /** Finds the standard wiring of one end of a cable, if there is one. */
-export function findPinout(
+function findPinout(
   cable: WiredCable,
   endKey: 'endA' | 'endB',
   catalog: Catalog,
