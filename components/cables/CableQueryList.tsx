@@ -2,6 +2,7 @@ import FunnelX from 'lucide-react-native/icons/funnel-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { IconDrawing } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListBody } from '@/components/ui/screen/ListBody';
@@ -26,6 +27,9 @@ interface CableQueryListProps<Group extends CableGroup> {
   listHeader?: ReactNode;
 }
 
+/** In a narrower window, "Search" would push the total out of the search bar. */
+const FULL_PLACEHOLDER_MIN_WIDTH = 360;
+
 const LIST_PROPS = { getItemType: (item: object) => ('cables' in item ? 'group' : 'cable') };
 
 /** Puts each group before its own cables. */
@@ -45,11 +49,13 @@ export function CableQueryList<Group extends CableGroup>({
   listHeader,
 }: CableQueryListProps<Group>): ReactElement {
   const unit = useLengthUnit();
+  const { width, fontScale } = useWindowDimensions();
   const listRef = useListScroll(items, query);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const { criteria, appliedCriteria, updateCriteria } = query;
   const isFiltered = isFilterActive(appliedCriteria.filter);
   const isSorted = isSortable && criteria.sortKey !== 'own';
+  const total = describeCableSum(sumCables(query.sortedCables), unit);
   const filterTitle = isSortable ? 'Sort and filter' : 'Filter';
 
   return (
@@ -61,7 +67,7 @@ export function CableQueryList<Group extends CableGroup>({
         renderItem={(item) => ('cables' in item ? renderGroup(item) : renderCable(item))}
         search={{
           query: criteria.searchText,
-          placeholder: `Search ${describeCableSum(sumCables(query.sortedCables), unit)}`,
+          placeholder: width / fontScale < FULL_PLACEHOLDER_MIN_WIDTH ? total : `Search ${total}`,
           onChangeQuery: (searchText) => updateCriteria({ searchText }),
           trailing: (
             <IconButton

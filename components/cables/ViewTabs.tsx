@@ -1,8 +1,9 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { toOptions } from '@/components/ui/option';
-import { layoutStyles } from '@/components/ui/screen/layout';
+import { CONTENT_GAP, layoutStyles } from '@/components/ui/screen/layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { createStylesHook } from '@/hooks/useTheme';
 import { SPACING } from '@/theme/metrics';
 
 const VIEW_LABELS = { list: 'List', totals: 'Totals', bench: 'Bench' };
@@ -15,7 +16,8 @@ interface ViewTabsProps {
   onChange(view: CablesView): void;
 }
 
-export const ViewTabs = memo(function ViewTabs({ view, onChange }: ViewTabsProps) {
+export function ViewTabs({ view, onChange }: ViewTabsProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={[layoutStyles.column, styles.tabs]}>
       <SegmentedControl
@@ -27,8 +29,16 @@ export const ViewTabs = memo(function ViewTabs({ view, onChange }: ViewTabsProps
       />
     </View>
   );
-});
+}
 
-const styles = StyleSheet.create({
-  tabs: { paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
-});
+const useStyles = createStylesHook((colors) => ({
+  // Covers the top padding of the view below, so that the gap stays when that view scrolls.
+  tabs: {
+    zIndex: 1,
+    marginBottom: -SPACING.md,
+    paddingTop: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: CONTENT_GAP,
+    backgroundColor: colors.page,
+  },
+}));

@@ -3,7 +3,6 @@ import {
   findField,
   findHeading,
   findOverlay,
-  findScreen,
   MEETING_ROOMS,
   pressButton,
   pressOption,
@@ -15,6 +14,7 @@ import {
   findCableRow,
   openSampleCables,
   pressCablesMenuItem,
+  searchCables,
   selectCables,
   startBulkChange,
 } from '../support/cableList';
@@ -51,7 +51,7 @@ test("one room's 18 cables reach 11 existing rooms within 10 interactions", asyn
   expect(await interactions.jsonValue()).toEqual({ count: 9 });
   await pressButton(page, 'Remove filter Boardroom');
   await filterCables(page, 'Room 212');
-  await expect(findScreen(page)).toContainText('Showing 18 cables');
+  await expect(page.getByText('Showing 18 cables')).toBeVisible();
   await expectFirstLabels(page, ['NET-34', 'NET-35', 'NET-36']);
 });
 
@@ -101,7 +101,7 @@ test.describe('with two rows selected', () => {
   test('a new jacket colour applies to both', async ({ page }) => {
     await startBulkChange(page, 'Jacket colour');
     await pressOption(findOverlay(page), 'Orange');
-    await findScreen(page).getByRole('searchbox').fill('orange');
+    await searchCables(page, 'orange');
     await expectFirstLabels(page, LABELS);
   });
 

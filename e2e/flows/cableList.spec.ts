@@ -2,7 +2,6 @@ import {
   fillFields,
   findButton,
   findField,
-  findScreen,
   openEmptyProject,
   openSampleProject,
   pressButton,
@@ -30,7 +29,7 @@ test('a row shows the label, cut, total, both ends, cable and progress', async (
   await expect(row).toHaveText(
     /8 × 90 ft.*720 ft.*XLR 3 female panel.*XLR 3 male.*Line · Belden 9451.*Cut 5 of 8/s,
   );
-  await expect(row.getByRole('img')).toHaveCount(2);
+  await expect(row.getByRole('img', { name: /^End [AB]/ })).toHaveCount(2);
 });
 
 test('the empty list prompts for the first cable', async ({ page }) => {
@@ -45,7 +44,7 @@ test('a search finds a row by the label of one piece, and totals the matches', a
   await expect(page.getByPlaceholder('Search 114 cables · 5,942 ft')).toBeVisible();
   await searchCables(page, 'spk-06');
   await expect.poll(() => readRowLabels(page)).toEqual(['SPK-05…08']);
-  await expect(findScreen(page)).toContainText('Showing 4 cables · 300 ft');
+  await expect(page.getByText('Showing 4 cables · 300 ft')).toBeVisible();
 });
 
 test('filters that match nothing can be cleared', async ({ page }) => {

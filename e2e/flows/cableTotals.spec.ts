@@ -1,4 +1,4 @@
-import { fillFields, findField, findScreen, pressTab, reloadApp } from '../support/app';
+import { fillFields, findField, pressTab, reloadApp } from '../support/app';
 import { findPartsLine, openSampleCables } from '../support/cableList';
 import { expect, test } from '../support/test';
 
@@ -63,6 +63,6 @@ test('the spare percentage and the reel length survive a restart', async ({ page
 
 test('an ambiguous reel length is refused, and counts no reels', async ({ page }) => {
   await findField(page, 'Reel length').pressSequentially('1,000');
-  await expect(findScreen(page)).toContainText('1,000 can be read two ways');
+  await expect(page.getByText('1,000 can be read two ways')).toBeVisible();
   await expect(page.getByRole('list', { name: 'Cable to cut' })).not.toContainText('reel');
 });

@@ -1,11 +1,13 @@
 import { sumBy } from 'es-toolkit';
+import { findHeatshrinkSize } from '@/lib/cables/heatshrink';
 import { describeHeatshrink } from '@/lib/cables/wording';
+import { compareNaturally } from '@/lib/text/naturalOrder';
 import { formatCount } from '@/lib/text/phrases';
 import { formatLength } from '@/lib/units/length';
 import type { SmallUnit } from '@/lib/units/length';
 import { formatNumber } from '@/lib/units/number';
 import type { BuiltEnd } from './builtEnds';
-import { listGroups, sortByName } from './grouping';
+import { listGroups } from './grouping';
 import type { Group } from './grouping';
 import { sumCables } from './lengthTotals';
 import { createPartsLine, describeLengths } from './partsLine';
@@ -14,6 +16,8 @@ import type { PartsLine, PartsSection, TotalsOptions } from './partsLine';
 interface TubingCut {
   /** The size and colour: "3/16 in black". */
   tubingName: string;
+  /** Micrometres. A custom size sorts last. */
+  bore: number;
   colour: string | undefined;
   quantity: number;
   lengthEach: number;
@@ -25,7 +29,8 @@ function listTubingCuts(builtEnds: readonly BuiltEnd[]): TubingCut[] {
     if (!end.hsEnabled || end.hsLength === null) return [];
     const tubingName = describeHeatshrink({ ...end, hsLength: null });
     const colour = end.hsColour ?? undefined;
-    return { tubingName, colour, quantity, lengthEach: end.hsLength, unit: end.hsUnit };
+    const bore = findHeatshrinkSize(end.hsSize)?.bore ?? Number.MAX_SAFE_INTEGER;
+    return { tubingName, bore, colour, quantity, lengthEach: end.hsLength, unit: end.hsUnit };
   });
 }
 
@@ -44,14 +49,18 @@ function buildCutLine({ key, items }: Group<TubingCut>): PartsLine {
   });
 }
 
-/** Totals by size and colour, then by cut length. */
+/** Totals by size and colour, narrowest first, then by cut length. */
 export function buildHeatshrinkSection(
   builtEnds: readonly BuiltEnd[],
   { sparePercent }: TotalsOptions,
 ): PartsSection {
   const cuts = listTubingCuts(builtEnds);
   cuts.sort((first, second) => first.lengthEach - second.lengthEach);
-  const lines = listGroups(cuts, (cut) => cut.tubingName).map(({ key, items }) =>
+  const tubings = listGroups(cuts, (cut) => cut.tubingName).sort(
+    (first, second) =>
+      first.items[0].bore - second.items[0].bore || compareNaturally(first.key, second.key),
+  );
+  const lines = tubings.map(({ key, items }) =>
     createPartsLine(
       {
         id: key,
@@ -64,5 +73,5 @@ export function buildHeatshrinkSection(
   );
   const pieceCount = sumBy(cuts, (cut) => cut.quantity);
   const total = formatCount(pieceCount, 'piece');
-  return { id: 'heatshrink', title: 'Heatshrink', total, lines: sortByName(lines) };
+  return { id: 'heatshrink', title: 'Heatshrink', total, lines };
 }

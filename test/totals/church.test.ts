@@ -70,10 +70,10 @@ describe('the church job', () => {
 
   it('totals heatshrink by size, colour and cut length', () => {
     expect(toRows(listLines('heatshrink'))).toEqual([
-      ['1/2 in green', '8 × 2 in', '16 in'],
+      ['3/16 in black', '84 × 3/4 in', '63 in'],
       ['3/8 in clear', '16 × 1½ in', '24 in'],
       ['3/8 in red', '16 × 1 in', '16 in'],
-      ['3/16 in black', '84 × 3/4 in', '63 in'],
+      ['1/2 in green', '8 × 2 in', '16 in'],
     ]);
   });
 

@@ -22,7 +22,7 @@ export function getSelectionScreenProps(
   if (mode === 'move') {
     return {
       title: `Move ${describeCables(selectedCables)}`,
-      subtitle: 'Tap the cable that should follow',
+      subtitle: 'Tap a row to move above it',
       leading: <IconButton icon={X} label="Cancel move" onPress={actions.exitMode} />,
       footer: (
         <MoveActions selection={selection} firstCableId={query.sortedCables[0]?.id ?? null} />

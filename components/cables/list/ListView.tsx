@@ -35,7 +35,7 @@ export function ListView({ query, selection, detailPane }: ListViewProps): React
 
   return (
     <CableQueryList<CableGroup>
-      isSortable
+      isSortable={selection.mode !== 'move'}
       query={query}
       items={items}
       renderGroup={(group) => (

@@ -27,29 +27,32 @@ function LineArt({ line: { end, colour, breakdown } }: { line: PartsLine }): Rea
 }
 
 function LineText({ line, isPart }: { line: PartsLine; isPart?: boolean }): ReactElement {
+  const styles = useStyles();
   const { name, detail, warning, amount, amountWithSpare } = line;
   return (
-    <>
-      <VStack gap="none" grow>
-        <Text variant={isPart ? 'body' : 'control'}>{name}</Text>
+    <VStack gap="none" grow>
+      <HStack align="flex-start">
+        <Text variant={isPart ? 'body' : 'control'} grow>
+          {name}
+        </Text>
+        <Text variant={isPart ? 'body' : 'total'}>{amount}</Text>
+      </HStack>
+      <HStack wrap justify="flex-end" style={styles.captions}>
         {detail ? (
-          <Text variant="caption" color="quiet">
+          <Text variant="caption" color="quiet" style={styles.detail}>
             {detail}
           </Text>
         ) : null}
-        {warning ? (
-          <Text variant="label" color="caution">
-            {warning}
-          </Text>
-        ) : null}
-      </VStack>
-      <VStack gap="none" align="flex-end">
-        <Text variant={isPart ? 'body' : 'total'}>{amount}</Text>
         {amountWithSpare ? (
           <Text variant="caption" color="accent">{`${amountWithSpare} with spare`}</Text>
         ) : null}
-      </VStack>
-    </>
+      </HStack>
+      {warning ? (
+        <Text variant="label" color="caution">
+          {warning}
+        </Text>
+      ) : null}
+    </VStack>
   );
 }
 
@@ -74,6 +77,8 @@ export function PartsRow({ line }: { line: PartsLine }): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   row: { paddingVertical: 10, borderTopWidth: 1, borderTopColor: colors.well },
+  captions: { rowGap: 0 },
+  detail: { flexGrow: 1 },
   swatchPair: { width: SWATCH_SIZE, height: SWATCH_SIZE },
   secondSwatch: { position: 'absolute', right: 0, bottom: 0 },
 }));

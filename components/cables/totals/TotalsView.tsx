@@ -1,3 +1,4 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useDeferredValue, useMemo } from 'react';
 import type { ReactElement } from 'react';
@@ -7,9 +8,10 @@ import { FigureRow } from '@/components/ui/FigureRow';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/screen/ScrollScreen';
 import { useCatalog } from '@/hooks/useCatalog';
-import { useProjectSelector } from '@/hooks/useProject';
+import { useProjectRows, useProjectSelector } from '@/hooks/useProject';
 import { describeCables } from '@/lib/cableList/wording';
 import type { Cable } from '@/lib/cables/cable';
+import { readCableRating } from '@/lib/survey/cableRating';
 import { sumCables } from '@/lib/totals/lengthTotals';
 import { getTotalsOptions } from '@/lib/totals/partsLine';
 import { buildPartsList } from '@/lib/totals/partsList';
@@ -27,6 +29,7 @@ export function TotalsView({ cables }: { cables: readonly Cable[] }): ReactEleme
     [cables, catalog, options],
   );
   const { pieceCount, length } = sumCables(cables);
+  const { siteRequirement } = readCableRating(useProjectRows('surveyAnswers'));
   const estimatedCables = cables.filter((cable) => cable.estimated);
 
   return (
@@ -46,6 +49,14 @@ export function TotalsView({ cables }: { cables: readonly Cable[] }): ReactEleme
           icon={Ruler}
           lead={`${formatLength(sumCables(estimatedCables).length, unit)} is estimated.`}
           message={`Measure ${describeCables(estimatedCables)} first.`}
+        />
+      ) : null}
+      {siteRequirement ? (
+        <Notice
+          tone="neutral"
+          icon={ClipboardList}
+          lead="Fire rating from the survey:"
+          message={siteRequirement}
         />
       ) : null}
       {sections.map((section) => (
