@@ -8,8 +8,13 @@ export const SCHOOL_HALL = 'School hall PA';
 type Scope = Page | Locator;
 type Name = string | RegExp;
 
-// A string matches the whole name. Screens lower in the stack stay in the DOM, but are hidden.
-const findByRole = (scope: Scope, role, name: Name) => scope.getByRole(role, { name, exact: true });
+// Inactive tabs stay in the DOM as inert elements, which Playwright's role queries do not skip.
+const findActive = (scope: Scope, role, options = {}) =>
+  scope.getByRole(role, options).locator('xpath=self::*[not(ancestor::*[@inert])]');
+
+// A string matches the whole name.
+const findByRole = (scope: Scope, role, name: Name) =>
+  findActive(scope, role, { name, exact: true });
 
 export const findButton = (scope: Scope, name: Name) => findByRole(scope, 'button', name);
 export const findHeading = (scope: Scope, name: Name) => findByRole(scope, 'heading', name);
@@ -17,14 +22,14 @@ export const findField = (scope: Scope, name: Name) => findByRole(scope, 'textbo
 export const findOption = (scope: Scope, name: Name) => findByRole(scope, 'radio', name);
 
 /** The focused screen. */
-export const findScreen = (page: Page) => page.getByRole('main');
+export const findScreen = (page: Page) => findActive(page, 'main');
 
 /** The topmost sheet, panel or dialog. */
 export const findOverlay = (page: Page) => page.getByRole('dialog').last();
 
 /** A row, tile or picker field that contains `text`. */
 export const findCard = (scope: Scope, text: Name) =>
-  scope.getByRole('button').filter({ hasText: text });
+  findActive(scope, 'button').filter({ hasText: text });
 
 export const pressButton = (scope: Scope, name: Name) => findButton(scope, name).last().click();
 export const pressOption = (scope: Scope, name: Name) => findOption(scope, name).last().click();

@@ -54,7 +54,10 @@ export function parseNumber(
 
 /** Formats a number for a text field: no digit grouping, no trailing zeros, empty for null. */
 export function formatNumberInput(value: number | null | undefined, maxDecimals = 3): string {
-  return value === null || value === undefined ? '' : String(Number(value.toFixed(maxDecimals)));
+  if (value === null || value === undefined) return '';
+  const scale = 10 ** maxDecimals;
+  // toPrecision drops the binary error that would round 6.35 down to 6.3.
+  return String(Math.round(Number((value * scale).toPrecision(15))) / scale);
 }
 
 export function formatNumber(value: number, maxDecimals = 3): string {

@@ -14,6 +14,8 @@ test.each([
   [1.5, 'in', 'in', '1½ in'],
   [1.375, 'in', 'in', '1 3/8 in'],
   [1, 'in', 'mm', '25.4 mm'],
+  [0.25, 'in', 'mm', '6.4 mm'],
+  [1.0005, 'm', 'm', '1.001 m'],
 ])('formats %d %s in %s as "%s"', (value, sourceUnit, unit, expected) => {
   expect(formatLength(toMicrometres(value, sourceUnit), unit)).toBe(expected);
 });

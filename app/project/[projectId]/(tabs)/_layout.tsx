@@ -8,7 +8,11 @@ export const unstable_settings = { anchor: 'index' };
 export default function ProjectTabsLayout(): ReactElement {
   return (
     <TabBarHeightContext value={TAB_BAR_HEIGHT}>
-      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <ProjectTabBar {...props} />}>
+      <Tabs
+        backBehavior="initialRoute"
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <ProjectTabBar {...props} />}
+      >
         {PROJECT_TABS.map(({ routeName }) => (
           <Tabs.Screen key={routeName} name={routeName} />
         ))}
