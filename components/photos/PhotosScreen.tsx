@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useEffect, useMemo, useState, useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { Illustration } from '@/components/ui/Illustration';
 import { ListScreen } from '@/components/ui/screen/ListScreen';
@@ -19,6 +18,8 @@ import { formatCount, joinDetails } from '@/lib/text/phrases';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
 import { PhotoGallery } from './PhotoGallery';
 import { PhotoTile, TILE_INSET } from './PhotoTile';
+import { RoomFilter } from './RoomFilter';
+import type { RoomFilterValue } from './RoomFilter';
 
 const MIN_TILE_WIDTH = 170;
 
@@ -41,8 +42,7 @@ export function PhotosScreen(): ReactElement {
   const { takePhoto, choosePhotos } = useAddPhotos();
   const { width } = useWindowDimensions();
   const listRef = useRef<FlashListRef<Photo>>(null);
-  /** Undefined shows every photo, and null those with no room. */
-  const [filterRoomId, setFilterRoomId] = useState<string | null>();
+  const [filterRoomId, setFilterRoomId] = useState<RoomFilterValue>();
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
 
   const groups = useMemo(() => groupPhotosByRoom(photos, rooms), [photos, rooms]);
@@ -60,20 +60,6 @@ export function PhotosScreen(): ReactElement {
     listRef.current?.scrollToTop();
   }, [filterRoomId, newestPhotoId]);
 
-  const roomChips = (
-    <ChipRow>
-      <Chip label="All" isSelected={!selectedGroup} onPress={() => setFilterRoomId(undefined)} />
-      {groups.map(({ roomId, name }) => (
-        <Chip
-          key={roomId}
-          label={name}
-          isSelected={roomId === filterRoomId}
-          onPress={() => setFilterRoomId(roomId)}
-        />
-      ))}
-    </ChipRow>
-  );
-
   return (
     <>
       <ListScreen
@@ -82,7 +68,11 @@ export function PhotosScreen(): ReactElement {
           photos.length > 0 && formatCount(matchingPhotos.length, 'photo'),
           project.name,
         )}
-        toolbar={groups.some(({ roomId }) => roomId) ? roomChips : null}
+        toolbar={
+          groups.some(({ roomId }) => roomId) ? (
+            <RoomFilter groups={groups} value={filterRoomId} onChange={setFilterRoomId} />
+          ) : null
+        }
         items={newestFirst}
         renderItem={(photo) => (
           <PhotoTile

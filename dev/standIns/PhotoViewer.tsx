@@ -3,7 +3,8 @@ import { HStack } from '@/components/ui/Stack';
 import type { PhotoViewerProps } from '@/lib/photos/imageService';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Image, Modal, StyleSheet, View } from 'react-native';
+import { createPortal } from 'react-dom';
+import { Image, StyleSheet, View } from 'react-native';
 
 /** react-native-image-viewing cannot be bundled for the web. Buttons stand in for its gestures. */
 export function PhotoViewer({
@@ -12,7 +13,6 @@ export function PhotoViewer({
   header,
   footer,
   onIndexChange,
-  onClose,
 }: PhotoViewerProps<ReactNode>): ReactElement {
   const [index, setIndex] = useState(initialIndex);
   const uri = uris[index];
@@ -22,28 +22,31 @@ export function PhotoViewer({
     onIndexChange(nextIndex);
   }
 
-  return (
-    <Modal aria-label="Photo viewer" onRequestClose={onClose}>
-      <View style={styles.viewer}>
-        {header}
-        <View style={styles.fill}>
-          {uri ? (
-            <Image aria-label="Photo" source={{ uri }} resizeMode="contain" style={styles.fill} />
-          ) : null}
-        </View>
-        <HStack justify="center">
-          {index > 0 ? <Chip label="Previous" onPress={() => showPage(index - 1)} /> : null}
-          {index < uris.length - 1 ? (
-            <Chip label="Next" onPress={() => showPage(index + 1)} />
-          ) : null}
-        </HStack>
-        {footer}
+  // Not a Modal: react-native-web strips its dialog role while another one is open above it.
+  return createPortal(
+    <View
+      role="dialog"
+      aria-modal
+      aria-label="Photo viewer"
+      style={[StyleSheet.absoluteFill, styles.viewer]}
+    >
+      {header}
+      <View style={styles.fill}>
+        {uri ? (
+          <Image aria-label="Photo" source={{ uri }} resizeMode="contain" style={styles.fill} />
+        ) : null}
       </View>
-    </Modal>
+      <HStack justify="center">
+        {index > 0 ? <Chip label="Previous" onPress={() => showPage(index - 1)} /> : null}
+        {index < uris.length - 1 ? <Chip label="Next" onPress={() => showPage(index + 1)} /> : null}
+      </HStack>
+      {footer}
+    </View>,
+    document.body,
   );
 }
 
 const styles = StyleSheet.create({
-  viewer: { flex: 1, backgroundColor: 'black' },
+  viewer: { backgroundColor: 'black' },
   fill: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import type { Photo } from './photo';
 
 export const NO_ROOM_LABEL = 'No room';
 
-interface PhotoGroup {
+export interface PhotoGroup {
   roomId: string | null;
   name: string;
   photos: readonly Photo[];

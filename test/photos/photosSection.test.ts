@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { sumBy } from 'es-toolkit';
 import { buildSampleJob } from '@/dev/samples/jobs';
-import { renderSectionText } from '../support/reportText';
+import { composeSection } from '@/lib/report/composeReport';
+import { countPhotos } from '@/lib/report/parts/photos';
+import { createReportContext, renderSectionText } from '../support/reportText';
 
 const church = buildSampleJob('church', randomUUID);
 const WITH_SURVEY = { sectionKeys: ['survey', 'photos'] };
@@ -18,10 +21,23 @@ test('refers to the survey for the photos that it prints', () => {
   expect(text).not.toContain('Front wall');
 });
 
-test("prints every photo beside a survey limited to one owner's actions", () => {
-  const options = { ...WITH_SURVEY, surveyOwner: 'electrician' };
-  expect(renderSectionText('photos', church, options)).toBe(renderSectionText('photos', church));
-});
+test.each([undefined, 'electrician', 'it'])(
+  'prints each photo exactly once beside a survey whose owner filter is %s',
+  (surveyOwner) => {
+    const frontWall = church.photos.find(({ subject }) => subject === 'frontWall');
+    const actionPhoto = {
+      ...frontWall,
+      id: 'action',
+      subject: null,
+      questionId: 'power.at_display',
+      caption: 'Blank plate',
+    };
+    const data = { ...church, photos: [...church.photos, actionPhoto] };
+    const context = createReportContext(data, { ...WITH_SURVEY, surveyOwner });
+    const blocks = WITH_SURVEY.sectionKeys.flatMap((key) => composeSection(key, context));
+    expect(sumBy(blocks, countPhotos)).toBe(data.photos.length);
+  },
+);
 
 test('prints markup in a caption as text', () => {
   const caption = '<b>Gap</b> < 5 mm & façade';

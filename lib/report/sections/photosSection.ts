@@ -1,27 +1,36 @@
 import { difference } from 'es-toolkit';
 import type { Photo } from '@/lib/photos/photo';
 import { groupPhotosByRoom } from '@/lib/photos/roomGroups';
-import { listSurveyPhotos } from '@/lib/survey/survey';
+import { buildSurvey, listSurveyPhotos } from '@/lib/survey/survey';
 import { formatDate } from '@/lib/text/dates';
-import { formatCount } from '@/lib/text/phrases';
+import { formatCount, joinDetails } from '@/lib/text/phrases';
 import { html } from '../html';
 import { renderPhotoGrid } from '../parts/photos';
 import type { PhotoFigure } from '../parts/photos';
 import { renderDetails, renderHeading, renderProse } from '../parts/text';
-import type { SectionRenderer } from '../section';
+import type { ReportContext, SectionRenderer } from '../section';
+import { listOwnerPhotos } from './survey/actionTables';
 
-function toFigure({ localUri, caption, takenAt }: Photo): PhotoFigure {
+/** Repeats the room, whose heading may be on an earlier page. */
+function toFigure({ localUri, caption, takenAt }: Photo, roomName: string | null): PhotoFigure {
+  const details = joinDetails(roomName, `Added ${formatDate(takenAt)}`);
   return {
     fileName: localUri,
-    caption: html`<b>${caption}</b>${renderDetails(`Added ${formatDate(takenAt)}`)}`,
+    caption: html`<b>${caption}</b>${renderDetails(details)}`,
   };
 }
 
+function listPhotosPrintedBySurvey({ data, options }: ReportContext): readonly Photo[] {
+  if (!options.sectionKeys.includes('survey')) return [];
+  return options.surveyOwner
+    ? listOwnerPhotos(buildSurvey(data), options.surveyOwner)
+    : listSurveyPhotos(data);
+}
+
 export const photosSection: SectionRenderer = {
-  render({ data, options }) {
-    // A survey that is limited to one owner's actions leaves out the rooms and their photos.
-    const hasFullSurvey = options.sectionKeys.includes('survey') && !options.surveyOwner;
-    const surveyPhotos = hasFullSurvey ? listSurveyPhotos(data) : [];
+  render(context) {
+    const { data } = context;
+    const surveyPhotos = listPhotosPrintedBySurvey(context);
     const groups = groupPhotosByRoom(difference(data.photos, surveyPhotos), data.rooms);
     const hasRooms = groups.some(({ roomId }) => roomId);
     return [
@@ -32,7 +41,7 @@ export const photosSection: SectionRenderer = {
       groups.map(({ roomId, name, photos }) => [
         hasRooms &&
           renderHeading(roomId ? name : 'Other photos', formatCount(photos.length, 'photo')),
-        renderPhotoGrid(photos.map(toFigure)),
+        renderPhotoGrid(photos.map((photo) => toFigure(photo, roomId ? name : null))),
       ]),
     ];
   },
