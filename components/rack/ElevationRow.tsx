@@ -5,9 +5,11 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import type { GearDragHandlers } from '@/hooks/rack/useGearDrag';
 import { createStylesHook } from '@/hooks/useTheme';
 import { RADIUS, SPACING } from '@/theme/metrics';
-import { GearPanel, LONG_PRESS_MS } from './GearPanel';
+import { GearPanel } from './GearPanel';
 import type { GearPanelProps } from './GearPanel';
 import { FRAME_THICKNESS } from './useRackLayout';
+
+const LONG_PRESS_MS = 350;
 
 interface ElevationRowProps extends GearPanelProps, GearDragHandlers {
   isFirst: boolean;

@@ -1,4 +1,3 @@
-import { noop } from 'es-toolkit';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -16,8 +15,6 @@ import { joinDetails } from '@/lib/text/phrases';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import type { GearActions } from './useGearActions';
 import type { RackLayout } from './useRackLayout';
-
-export const LONG_PRESS_MS = 300;
 
 const SCREW_SIZE = 7;
 const SCREW_INSET = 7;
@@ -55,10 +52,9 @@ export function GearPanel({
           screwsText,
           hasWarning && 'has a warning',
         )}
-        onPress={() => actions.openEditor(gear)}
-        // A long press on mounted gear starts a drag, whose release must not count as a press.
-        onLongPress={gear.ru > 0 ? noop : () => actions.openMenu(gear)}
-        delayLongPress={LONG_PRESS_MS}
+        onPress={isDragged ? undefined : () => actions.openEditor(gear)}
+        // A long press on mounted gear starts a drag instead.
+        onLongPress={gear.ru === 0 ? () => actions.openMenu(gear) : undefined}
         style={[styles.panel, gear.ru === 0 && styles.outlined, isDragged && styles.dragged]}
       >
         <VStack gap="none" grow>

@@ -1,5 +1,5 @@
 import CableIcon from 'lucide-react-native/icons/cable';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { ColourSwatch } from '@/components/colours/ColourSwatch';
 import { IconDrawing } from '@/components/ui/EmptyState';
@@ -7,13 +7,14 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { Panel } from '@/components/ui/overlays/Panel';
 import { ListBody } from '@/components/ui/screen/ListBody';
 import { useCables } from '@/hooks/cables/useCables';
+import { useAppliedQuery } from '@/hooks/routing/useAppliedQuery';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useProjectRows } from '@/hooks/useProject';
+import { createCableSearch } from '@/lib/cableList/searchCables';
 import type { Cable } from '@/lib/cables/cable';
 import { formatLabel } from '@/lib/cables/labels';
 import { describeFromTo } from '@/lib/cables/wording';
 import { joinDetails } from '@/lib/text/phrases';
-import { createSearchMatcher } from '@/lib/text/search';
 
 interface CableLinkPickerProps {
   cableId: string | null;
@@ -27,7 +28,12 @@ export function CableLinkPicker({ cableId, onPick, onClose }: CableLinkPickerPro
   const catalog = useCatalog();
   const rooms = useProjectRows('rooms');
   const [query, setQuery] = useState('');
-  const matchesQuery = createSearchMatcher(query);
+  const appliedQuery = useAppliedQuery(query);
+  const searchCables = useMemo(() => createCableSearch(catalog, rooms), [catalog, rooms]);
+  const matches = useMemo(
+    () => searchCables(cables, appliedQuery),
+    [searchCables, cables, appliedQuery],
+  );
   const describeCable = (cable: Cable): string =>
     joinDetails(
       catalog.cableSpecs.getById(cable.cableSpecId).name,
@@ -44,7 +50,7 @@ export function CableLinkPicker({ cableId, onPick, onClose }: CableLinkPickerPro
             <OptionRow label="None" isSelected={false} onPress={() => onPick(null)} />
           ) : null
         }
-        items={cables.filter((cable) => matchesQuery(formatLabel(cable), describeCable(cable)))}
+        items={matches}
         rowGap={0}
         renderItem={(cable) => (
           <OptionRow

@@ -40,6 +40,7 @@ function SourceNode({ source }: { source: string }): ReactElement {
         size={20}
         color="accent"
         onPress={() => openScreen('route/new', { source })}
+        style={styles.addButton}
       />
     </HStack>
   );
@@ -104,6 +105,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.ink,
   },
+  addButton: { marginBottom: -6 },
   branch: { flexDirection: 'row', paddingLeft: SPACING.md },
   destination: { flex: 1, paddingTop: SPACING.sm },
   destinationCard: {

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Illustration } from '@/components/ui/Illustration';
 import { ListScreen } from '@/components/ui/screen/ListScreen';
+import { useAppliedQuery } from '@/hooks/routing/useAppliedQuery';
 import { useOpenProjectScreen } from '@/hooks/useOpenProjectScreen';
 import { useProject, useProjectTables } from '@/hooks/useProject';
 import { groupRoutes, searchRouteGroups } from '@/lib/routing/routeGroups';
@@ -22,10 +23,11 @@ export function RoutingScreen(): ReactElement {
   const openScreen = useOpenProjectScreen();
   const tables = useProjectTables(['routes', 'cableRuns']);
   const [query, setQuery] = useState('');
+  const appliedQuery = useAppliedQuery(query);
   const groups = useMemo(() => groupRoutes(tables), [tables]);
   const items = useMemo(
     () =>
-      searchRouteGroups(groups, query).flatMap(({ routes }) =>
+      searchRouteGroups(groups, appliedQuery).flatMap(({ routes }) =>
         routes.map((linkedRoute, index) => ({
           ...linkedRoute,
           id: linkedRoute.route.id,
@@ -33,7 +35,7 @@ export function RoutingScreen(): ReactElement {
           isLast: index === routes.length - 1,
         })),
       ),
-    [groups, query],
+    [groups, appliedQuery],
   );
   const addAction = { label: 'Add route', onPress: () => openScreen('route/new') };
 

@@ -1,4 +1,4 @@
-import { partition, sumBy } from 'es-toolkit';
+import { minBy, orderBy, partition, sumBy } from 'es-toolkit';
 import { packBins } from '@/lib/packing/packBins';
 import type { Bin } from '@/lib/packing/packBins';
 import { joinDetails } from '@/lib/text/phrases';
@@ -22,6 +22,22 @@ export interface CircuitPlan {
 
 const getDraw = (gear: Gear): number => gear.drawA ?? 0;
 
+/**
+ * Packing fills the first circuits to their limit. This spreads the same gear over as many circuits,
+ * largest first onto the least loaded, and returns `packedCircuits` if that would overload one.
+ */
+function balanceCircuits(packedCircuits: Bin<Gear>[], usableCurrent: number): Bin<Gear>[] {
+  const circuits = packedCircuits.map((): Bin<Gear> => ({ items: [], load: 0 }));
+  const allGear = packedCircuits.flatMap((circuit) => circuit.items);
+  for (const gear of orderBy(allGear, [getDraw], ['desc'])) {
+    const circuit = minBy(circuits, ({ load }) => load);
+    if (!circuit || circuit.load + getDraw(gear) > usableCurrent) return packedCircuits;
+    circuit.items.push(gear);
+    circuit.load += getDraw(gear);
+  }
+  return circuits;
+}
+
 export function planCircuits(gear: readonly Gear[], usableCurrent: number): CircuitPlan {
   const poweredGear = gear.filter(isPowered);
   const [unknownDrawGear, knownDrawGear] = partition(poweredGear, ({ drawA }) => drawA === null);
@@ -34,7 +50,7 @@ export function planCircuits(gear: readonly Gear[], usableCurrent: number): Circ
     totalDraw,
     countByLoad,
     countByDevice: Math.max(countByLoad, bins.length + oversizeItems.length),
-    circuits: bins,
+    circuits: balanceCircuits(bins, usableCurrent),
     oversizeGear: oversizeItems,
     unknownDrawGear,
   };

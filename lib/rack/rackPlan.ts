@@ -40,10 +40,13 @@ function findRatingOffer(room: RackRoom, { circuitCapacityA }: RackSettings): Ra
   const { min, max } = BREAKER_AMPS_LIMITS;
   const isValid = rating >= toMilliamps(min) && rating <= toMilliamps(max);
   if (!isValid || rating === circuitCapacityA) return null;
+  const isLower = rating < circuitCapacityA;
+  // An outlet alone cannot justify a higher rating, because its breaker may be smaller.
+  if (!isLower && !room.breakerMilliamps) return null;
   const limitingPart = rating === room.breakerMilliamps ? 'breaker' : 'outlet';
   return {
     rating,
-    isLower: rating < circuitCapacityA,
+    isLower,
     message:
       `The survey rates the ${limitingPart} for ${room.name} at ${formatCurrent(rating)}. ` +
       `This plan uses ${formatCurrent(circuitCapacityA)}.`,

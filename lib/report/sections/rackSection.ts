@@ -33,7 +33,7 @@ function renderSummary({ summary, warnings, ratingOffer }: RackPlan): Blocks {
   const plugCounts = joinDetails(...describePlugCounts(summary));
   return [
     renderFigures(listRackFigures(summary)),
-    plugCounts && html`<p class="rack-line">Power connectors <b>${plugCounts}</b></p>`,
+    plugCounts && html`<p class="rack-line">Power connectors: <b>${plugCounts}</b></p>`,
     renderCircuitCounts(summary.power),
     warnings.map(renderNotice),
     ratingOffer?.isLower && renderNotice(ratingOffer),
@@ -46,8 +46,12 @@ function renderCircuitSplit({ summary: { power }, settings }: RackPlan): Blocks 
   }));
   const unknownNames = joinDetails(...power.unknownDrawGear.map((gear) => gear.name));
   if (unknownNames) rows.push({ cells: ['Not assigned', unknownNames, 'Unknown'] });
+  const detail = joinDetails(
+    `Known draw: ${formatCurrent(power.totalDraw)}`,
+    describeUsableCurrent(settings),
+  );
   return [
-    renderHeading('Suggested split', `Each circuit: ${describeUsableCurrent(settings)}`),
+    renderHeading('Suggested split', detail),
     renderTable({
       columns: [
         { title: 'Circuit', width: 1.5 },
@@ -55,7 +59,6 @@ function renderCircuitSplit({ summary: { power }, settings }: RackPlan): Blocks 
         { title: 'Draw', width: 1, align: 'right' },
       ],
       rows,
-      total: { title: 'Total known draw', detail: formatCurrent(power.totalDraw) },
     }),
   ];
 }

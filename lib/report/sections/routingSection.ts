@@ -20,7 +20,7 @@ const ROUTING_CSS = `
 .routing-wire { display: flex; flex-direction: column; font-size: 11px; }
 .routing-wire > div { padding: 0 10px; border-left: 1px solid #111; }
 .routing-signal { height: 18px; border-bottom: 1px solid #111; }
-.routing-cable { flex: 1; line-height: 18px; }
+.routing-cable { flex: 1 0 auto; min-height: 26px; }
 .routing-branch:first-child .routing-signal, .routing-branch:last-child .routing-cable { padding-left: 11px; border-left: 0; }
 .routing-wire > svg { flex: none; align-self: flex-end; margin: -4.5px 0 -3.5px; }
 `;
