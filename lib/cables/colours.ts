@@ -60,7 +60,3 @@ export function findColourPaint(text: string | null): ColourPaint | undefined {
   const word = findColourWord(text);
   return word && PAINTS[word];
 }
-
-export function findColourHex(text: string | null): string | undefined {
-  return findColourPaint(text)?.hex;
-}

@@ -131,14 +131,14 @@ export const COAX_ART: ArtFamily = {
   })),
   'bnc-75-12g': defineBnc('12G'),
   'hd-bnc': {
-    drawSide: () => [thinStrokes(scaleFigure(drawBayonetRing(), 0.62, 36)), drawCrimpTail(5)],
+    drawSide: () => [thinStrokes(scaleFigure(drawBayonetRing(), 0.62, 36)), drawCrimpTail(5, 'HD')],
     drawFace: () => addCaption(thinStrokes(scaleFigure(drawBncFace('75', false), 0.68)), 'HD'),
   },
   'din-1.0-2.3': {
     drawSide: () => [
       drawOutline(traceBarrel(8, 15, 3.5), traceBarrel(15, 36, 6.5, 1.5)),
       drawDetail(traceRibs([25, 28.5, 32], 6.5)),
-      drawCrimpTail(5),
+      drawCrimpTail(5, 'DIN'),
     ],
     drawFace: () =>
       addCaption(

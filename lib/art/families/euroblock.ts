@@ -27,6 +27,7 @@ const SERIES = [
 type Block = (typeof SERIES)[number] & { poleCount: number };
 
 const BODY_LEFT = 18;
+const CROWDED_SPACING = 5;
 /** More screws than this cannot be counted at a glance. */
 const MAX_UNMARKED_POLES = 4;
 
@@ -49,7 +50,7 @@ function drawScrew(x: number, spacing: number): Figure {
 
 function drawPlugNose(block: Block): Figure {
   const spacing = getSpacing(block);
-  if (spacing > 5) {
+  if (spacing > CROWDED_SPACING) {
     const poles = repeatAtRows(
       drawOutline(traceBarrel(6, BODY_LEFT, spacing * 0.34)),
       spaceEvenly(block.poleCount, spacing),
@@ -63,21 +64,24 @@ function drawPlugNose(block: Block): Figure {
   ];
 }
 
+function drawShroud(block: Block, radius: number): Figure {
+  // Crowded pins would blur into a plug's nose at row size, so only every second one is drawn.
+  const pinStride = getSpacing(block) > CROWDED_SPACING ? 1 : 2;
+  return [
+    drawOutline(traceBarrel(2, BODY_LEFT, radius, 1)),
+    drawHiddenPins(6.5, BODY_LEFT, block.poleCount / pinStride, getSpacing(block) * pinStride),
+  ];
+}
+
 function drawSide(block: Block, isFemale: boolean, hasFerrules: boolean): Figure {
   const { poleCount, depth } = block;
   const spacing = getSpacing(block);
   const ys = spaceEvenly(poleCount, spacing);
   const radius = (poleCount * spacing) / 2 + 1;
   const right = BODY_LEFT + depth;
-  const nose = isFemale
-    ? drawPlugNose(block)
-    : [
-        drawOutline(traceBarrel(4, BODY_LEFT, radius, 1)),
-        drawHiddenPins(7.5, BODY_LEFT, poleCount, spacing),
-      ];
   const wireLeft = hasFerrules ? right + 8 : right;
   return [
-    nose,
+    isFemale ? drawPlugNose(block) : drawShroud(block, radius),
     drawOutline(traceBarrel(BODY_LEFT, right, radius, 1)),
     thinIfCrowded(repeatAtRows(drawScrew(BODY_LEFT + depth / 2, spacing), ys), block),
     hasFerrules

@@ -3,7 +3,7 @@ import type { ArtDefinition, ArtFamily } from '../definition';
 import { drawCollaredBoot } from '../parts/cable';
 import { drawBlades, drawContacts, layOutArc, layOutRows } from '../parts/contacts';
 import { drawHoodSide } from '../parts/hood';
-import { drawEmblem, drawText, drawTextLines } from '../parts/lettering';
+import { drawText, drawTextLines } from '../parts/lettering';
 import { drawHiddenPins } from '../parts/shells';
 import type { Point } from '../path';
 import {
@@ -17,7 +17,7 @@ import {
   traceRing,
 } from '../shapes';
 import type { Figure } from '../shapes';
-import { addReflection, moveFigure, thinStrokes } from '../transform';
+import { addReflection, moveFigure } from '../transform';
 
 const D_SUBS = [
   {
@@ -75,37 +75,32 @@ function drawDSubFace(
   ];
 }
 
+const MINI_DIN_RADIUS = 9.5;
+
 function defineDin(
   radius: number,
   points: readonly Point[],
   keyPaths: readonly string[] = [],
 ): ArtDefinition {
+  const isMini = radius === MINI_DIN_RADIUS;
+  const marking = `DIN${points.length}`;
   const faceRadius = radius + 5;
-  const drawPattern = (isFemale: boolean): Figure => [
-    drawContacts(points, radius / 6.4, isFemale),
-    drawBlades(keyPaths, isFemale),
-  ];
   return {
     drawSide: (isFemale) => [
       isFemale
         ? drawOutline(traceBarrel(12, 62, radius + 1, 3), traceRibs([18], radius + 1))
         : [
             drawOutline(traceBarrel(8, 26, radius - 2.5), traceBarrel(26, 62, radius, 3)),
-            drawHiddenPins(12, 26, radius > 10 ? 3 : 2, 4.4),
+            drawHiddenPins(12, 26, isMini ? 2 : 3, 4.4),
           ],
-      thinStrokes(
-        drawEmblem(
-          [drawDetail(traceRing(13.5)), drawPattern(isFemale)],
-          isFemale ? 40 : 44,
-          radius / 17.5,
-        ),
-      ),
+      drawTextLines(isMini ? ['MINI', marking] : [marking], isFemale ? 40 : 44, isMini ? 5.4 : 7),
       drawCollaredBoot(62, radius - 2.5),
     ],
     drawFace: (isFemale) => [
       drawOutline(traceRing(faceRadius), `M17.5 ${20.3 - faceRadius}v1.5a2.5 2.5 0 0 0 5 0v-1.5`),
       isFemale ? drawDetail(traceRing(faceRadius + 2.5)) : [],
-      drawPattern(isFemale),
+      drawContacts(points, radius / 6.6, isFemale),
+      drawBlades(keyPaths, isFemale),
     ],
   };
 }
@@ -144,7 +139,7 @@ export const MULTIPIN_ART: ArtFamily = {
   })),
   'din-5': defineDin(11.5, layOutArc(5, 45, 9.5)),
   'mini-din-4': defineDin(
-    9,
+    MINI_DIN_RADIUS,
     [
       [14.5, 15.5],
       [25.5, 15.5],
@@ -153,7 +148,7 @@ export const MULTIPIN_ART: ArtFamily = {
     ],
     [traceRect(16.5, 25.5, 7, 3.5)],
   ),
-  'mini-din-8': defineDin(9, [
+  'mini-din-8': defineDin(MINI_DIN_RADIUS, [
     [14.5, 14.5],
     [20, 14.5],
     [25.5, 14.5],
