@@ -48,7 +48,7 @@ export function ContactEditor({
       <FormSegmentedField
         control={control}
         name="role"
-        label="Card"
+        label="Used as"
         options={toOptions(CONTACT_ROLE_LABELS)}
         hint="To is whoever receives a report. From is you or a colleague."
       />

@@ -31,7 +31,7 @@ export const EXPORT_SCREENS: ScreenEntry[] = [
     name: 'export-first-page',
     async open(page) {
       await openSampleExport(page);
-      await pressOption(page, 'Site survey');
+      await pressOption(page, 'Cable shop');
       await addExportContact(page, 'To', CABLE_SHOP);
       await findField(page, 'Notes').fill('Stage cables first, please.');
     },

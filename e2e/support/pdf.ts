@@ -30,27 +30,39 @@ const STANDARD_FONT_DIRECTORY = path.join(
 
 export const removeSpaces = (text: string) => text.replace(/\s+/g, '');
 
+/** An engine splits a line wherever the font subset changes. This joins the pieces again. */
+function joinAdjoiningItems(fragments: PdfTextItem[]): PdfTextItem[] {
+  const items: PdfTextItem[] = [];
+  for (const fragment of fragments) {
+    const previous = items.at(-1);
+    const isAdjoining =
+      previous && Math.hypot(fragment.x - previous.x - previous.width, fragment.y - previous.y) < 1;
+    if (isAdjoining) {
+      previous.text += fragment.text;
+      previous.width = fragment.x + fragment.width - previous.x;
+    } else {
+      items.push({ ...fragment });
+    }
+  }
+  return items;
+}
+
 async function readPage(pageProxy): Promise<PdfPage> {
   const { width, height } = pageProxy.getViewport({ scale: 1 });
   const content = await pageProxy.getTextContent();
-  const items = content.items
-    .filter((item) => item.str.trim())
-    .map(({ str, transform, ...size }) => ({
-      text: str,
-      x: transform[4],
-      y: height - transform[5],
-      width: size.width,
-      height: size.height,
-    }));
-  const text = items.map((item, index) => {
-    const previous = items[index - 1];
-    const isAdjoining =
-      previous &&
-      Math.abs(item.y - previous.y) < 1 &&
-      Math.abs(item.x - previous.x - previous.width) < 1;
-    return isAdjoining ? item.text : ` ${item.text}`;
-  });
-  return { width, height, items, text: text.join('').replace(/\s+/g, ' ').trim().normalize() };
+  const items = joinAdjoiningItems(
+    content.items
+      .filter((item) => item.str.trim())
+      .map(({ str, transform, ...size }) => ({
+        text: str,
+        x: transform[4],
+        y: height - transform[5],
+        width: size.width,
+        height: size.height,
+      })),
+  );
+  const text = items.map((item) => item.text).join(' ');
+  return { width, height, items, text: text.replace(/\s+/g, ' ').normalize() };
 }
 
 export async function readPdf(bytes: Uint8Array) {
@@ -86,6 +98,19 @@ export async function readPdf(bytes: Uint8Array) {
     return canvas.encode('png');
   }
 
+  /** Returns the x of the centre of each black mark that the horizontal line at `y` crosses. */
+  async function scanLine(pageIndex: number, y: number): Promise<number[]> {
+    const scale = 20;
+    const viewport = pageProxies[pageIndex].getViewport({ scale, offsetY: -y * scale });
+    const { canvas, context } = document.canvasFactory.create(viewport.width, 1);
+    await pageProxies[pageIndex].render({ canvasContext: context, viewport }).promise;
+    const { data } = context.getImageData(0, 0, canvas.width, 1);
+    const line = Array.from({ length: canvas.width }, (_, x) => (data[x * 4] < 100 ? '#' : ' '));
+    return [...line.join('').matchAll(/#+/g)].map(
+      (mark) => (mark.index + mark[0].length / 2) / scale,
+    );
+  }
+
   // The footer is stamped last, as two items.
   const bodyItems = pages.flatMap((page) => page.items.slice(0, -2));
   return {
@@ -96,6 +121,7 @@ export async function readPdf(bytes: Uint8Array) {
     unbrokenText: removeSpaces(bodyItems.map((item) => item.text).join('')).normalize(),
     readImages,
     renderPng,
+    scanLine,
   };
 }
 

@@ -1,29 +1,35 @@
 import { ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
-import { attemptAsync, sumBy } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit';
 import { stampFooters } from './stampFooters';
 import type { Footer } from './stampFooters';
 
-export function parsePdf(bytes: Uint8Array): Promise<PDFDocument> {
+function parsePdf(bytes: Uint8Array): Promise<PDFDocument> {
   return PDFDocument.load(bytes, { parseSpeed: ParseSpeeds.Fastest, updateMetadata: false });
 }
 
-export function countPages(parts: readonly PDFDocument[]): number {
-  return sumBy(parts, (part) => part.getPageCount());
+export async function countPages(parts: readonly Uint8Array[]): Promise<number> {
+  let pageCount = 0;
+  for (const part of parts) pageCount += (await parsePdf(part)).getPageCount();
+  return pageCount;
 }
 
-/** Appends the other parts to the first, then stamps every page. */
+/** Appends the other parts to the first, then stamps every page. Failing to stamp is no failure. */
 export async function assemblePdf(
-  [pdf, ...otherParts]: readonly PDFDocument[],
+  [firstPart, ...otherParts]: readonly Uint8Array[],
   title: string,
   footer: Footer,
 ): Promise<Uint8Array> {
-  if (!pdf) throw new Error('assemblePdf needs at least one part');
-  for (const part of otherParts) {
+  if (!firstPart) throw new Error('assemblePdf needs at least one part');
+  const [parseError, pdf] = await attemptAsync(() => parsePdf(firstPart));
+  if (!pdf && otherParts.length === 0) return firstPart;
+  if (!pdf) throw parseError;
+
+  for (const bytes of otherParts) {
+    const part = await parsePdf(bytes);
     for (const page of await pdf.copyPages(part, part.getPageIndices())) pdf.addPage(page);
   }
   pdf.setTitle(title);
   pdf.setCreator('Crimpsheet');
-  // A report without page numbers is still worth delivering.
   await attemptAsync(() => stampFooters(pdf, footer));
   return pdf.save({ useObjectStreams: false, objectsPerTick: Infinity });
 }

@@ -6,18 +6,18 @@ import type { LoadImage } from '@/lib/report/parts/photos';
 /** Android fails on large HTML. This leaves room for styles and symbols within 8 MB. */
 const MAX_PART_LENGTH = 7_000_000;
 
-interface PartPrinter<Part> {
+interface PartPrinter {
   css: string;
   loadPhoto: LoadImage;
-  printHtml(documentHtml: string): Promise<Part>;
+  printHtml(documentHtml: string): Promise<Uint8Array>;
 }
 
 /** Prints `blocks` as one or more documents, with only one document's photos in memory at a time. */
-export async function printInParts<Part>(
+export async function printInParts(
   blocks: readonly Html[],
-  { css, loadPhoto, printHtml }: PartPrinter<Part>,
-): Promise<Part[]> {
-  const parts: Part[] = [];
+  { css, loadPhoto, printHtml }: PartPrinter,
+): Promise<Uint8Array[]> {
+  const parts: Uint8Array[] = [];
   let pendingBlocks: Html[] = [];
   let pendingLength = 0;
 

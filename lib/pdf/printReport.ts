@@ -1,7 +1,5 @@
 // The entry to the renderers and the PDF library. The app loads it with `import()` on first use.
-import type { PDFDocument } from '@cantoo/pdf-lib';
-import { compact, sumBy } from 'es-toolkit';
-import { LOGO_ENCODING } from '@/lib/branding/branding';
+import { compact, sum, sumBy } from 'es-toolkit';
 import { flattenBlocks } from '@/lib/report/blocks';
 import {
   collectCss,
@@ -18,10 +16,10 @@ import type { ReportContext, ReportOptions } from '@/lib/report/section';
 import { throwIfCancelled } from '@/lib/tasks/task';
 import type { TaskControl } from '@/lib/tasks/task';
 import { formatDateTime } from '@/lib/text/dates';
-import { assemblePdf, countPages, parsePdf } from './assemblePdf';
+import { assemblePdf, countPages } from './assemblePdf';
 import { getPageLayout } from './pageLayout';
 import type { Printer } from './printer';
-import { loadImageDataUri, PHOTO_ENCODING } from './printImages';
+import { loadLogoDataUri, loadPhotoDataUri } from './printImages';
 import type { ImageSource } from './printImages';
 import { printInParts } from './printInParts';
 
@@ -31,9 +29,9 @@ export interface PrintServices extends ImageSource {
 
 /** Blocks that start on a new page and are printed on their own. */
 type Chapter = readonly Html[];
-type PrintChapter = (chapter: Chapter) => Promise<PDFDocument[]>;
+type PrintChapter = (chapter: Chapter) => Promise<Uint8Array[]>;
 
-/** Progress has one step for each chapter, one for each photo and one for assembling the PDF. */
+/** Progress has one step for rendering the HTML, then one for each photo and each chapter. */
 function createChapterPrinter(
   chapters: readonly Chapter[],
   options: ReportOptions,
@@ -48,19 +46,19 @@ function createChapterPrinter(
 
   function startStep(message: string): void {
     throwIfCancelled(control);
-    const completed = loadedPhotoCount + printedChapterCount;
+    const completed = 1 + loadedPhotoCount + printedChapterCount;
     control.onProgress({ message, completed, total: photoCount + chapters.length + 1 });
   }
 
   function loadPhoto(fileName: string): Promise<string | null> {
     loadedPhotoCount += 1;
     startStep(`Photo ${loadedPhotoCount} of ${photoCount}`);
-    return loadImageDataUri(services, fileName, PHOTO_ENCODING);
+    return loadPhotoDataUri(services, fileName);
   }
 
-  async function printHtml(documentHtml: string): Promise<PDFDocument> {
+  function printHtml(documentHtml: string): Promise<Uint8Array> {
     startStep('Laying out pages');
-    return parsePdf(await services.printer.printToPdf(documentHtml, layout));
+    return services.printer.printToPdf(documentHtml, layout);
   }
 
   return async (chapter) => {
@@ -74,17 +72,19 @@ function createChapterPrinter(
 async function printCover(
   context: ReportContext,
   logoUri: string | null,
-  sections: readonly PDFDocument[][],
+  sections: readonly Uint8Array[][],
   printChapter: PrintChapter,
-): Promise<PDFDocument[]> {
-  function printWithPageCount(coverPageCount: number): Promise<PDFDocument[]> {
+): Promise<Uint8Array[]> {
+  const pageCounts = await Promise.all(sections.map(countPages));
+  function printWithPageCount(coverPageCount: number): Promise<Uint8Array[]> {
     const pageNumbers = sections.map(
-      (_parts, index) => coverPageCount + countPages(sections.slice(0, index).flat()) + 1,
+      (_parts, index) => coverPageCount + sum(pageCounts.slice(0, index)) + 1,
     );
     return printChapter(flattenBlocks(renderCover(context, logoUri, pageNumbers)));
   }
   const cover = await printWithPageCount(1);
-  return countPages(cover) === 1 ? cover : printWithPageCount(countPages(cover));
+  const coverPageCount = await countPages(cover);
+  return coverPageCount === 1 ? cover : printWithPageCount(coverPageCount);
 }
 
 export async function printReport(
@@ -95,13 +95,13 @@ export async function printReport(
   const { options } = context;
   const { name, jobNo } = context.data.project;
   const logoName = options.branding?.imageUri;
-  const logoUri = logoName ? await loadImageDataUri(services, logoName, LOGO_ENCODING) : null;
+  const logoUri = logoName ? await loadLogoDataUri(services, logoName) : null;
   const chapters = hasCover(options)
     ? options.sectionKeys.map((key) => composeSection(key, context))
     : [composeShortReport(context, logoUri)];
 
   const printChapter = createChapterPrinter(chapters, options, services, control);
-  const printedChapters: PDFDocument[][] = [];
+  const printedChapters: Uint8Array[][] = [];
   for (const chapter of chapters) printedChapters.push(await printChapter(chapter));
   const cover = hasCover(options)
     ? await printCover(context, logoUri, printedChapters, printChapter)

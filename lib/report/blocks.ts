@@ -34,3 +34,9 @@ export function flattenBlocks(blocks: Blocks): Html[] {
   }
   return flattened;
 }
+
+/** Appends `trailing`, such as a total, so that it never starts a page of its own. */
+export function keepWithPrevious(blocks: Blocks, trailing: Html): Html[] {
+  const flattened = flattenBlocks(blocks);
+  return [...flattened.slice(0, -1), html`<div class="keep">${flattened.at(-1)}${trailing}</div>`];
+}

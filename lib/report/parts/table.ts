@@ -1,4 +1,4 @@
-import { keepWithNext } from '../blocks';
+import { flattenBlocks, keepWithNext, keepWithPrevious } from '../blocks';
 import type { Blocks } from '../blocks';
 import { html, trustMarkup } from '../html';
 import type { Content, Html } from '../html';
@@ -96,7 +96,7 @@ export function renderTable(table: Table): Blocks {
     columns.some(({ title }) => title) &&
     keepWithNext(html`<div class="row head ${columnClass}">${titles}</div>`);
 
-  return [
+  const blocks = flattenBlocks([
     hasSingleHead && head,
     groups.map((group) => [
       group.title ? keepWithNext(renderBand(group)) : null,
@@ -105,6 +105,6 @@ export function renderTable(table: Table): Blocks {
         renderRow(row, columns, columnClass),
       ]),
     ]),
-    total && renderBand(total, 'total'),
-  ];
+  ]);
+  return total ? keepWithPrevious(blocks, renderBand(total, 'total')) : blocks;
 }

@@ -17,7 +17,7 @@ import { checkProjectCables } from '@/lib/checks/checkProject';
 import { formatCount } from '@/lib/text/phrases';
 import { groupByCableSpec, sumCables } from '@/lib/totals/lengthTotals';
 import { formatLength } from '@/lib/units/length';
-import { flattenBlocks } from '../blocks';
+import { keepWithPrevious } from '../blocks';
 import { html } from '../html';
 import type { Content, Html } from '../html';
 import { renderDrawing } from '../parts/drawing';
@@ -125,11 +125,9 @@ export const cablesSection: SectionRenderer = {
       title: formatCount(pieceCount, 'cable'),
       detail: formatLength(length, lengthUnit),
     };
-    const blocks = flattenBlocks(
-      renderTable({ columns: COLUMNS, groups, total, hasSingleHead: true }),
-    );
-    const ruler = cables.some(hasInchHeatshrink) && renderRuler(options.paper);
-    // The last row and the total stay with the ruler, so that it never has a page to itself.
-    return [blocks.slice(0, -2), html`<div class="keep">${blocks.slice(-2)}${ruler}</div>`];
+    const table = renderTable({ columns: COLUMNS, groups, total, hasSingleHead: true });
+    return cables.some(hasInchHeatshrink)
+      ? keepWithPrevious(table, renderRuler(options.paper))
+      : table;
   },
 };
