@@ -2,7 +2,6 @@ import FunnelX from 'lucide-react-native/icons/funnel-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { IconDrawing } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListBody } from '@/components/ui/screen/ListBody';
@@ -14,6 +13,7 @@ import { describeCableSum } from '@/lib/cableList/wording';
 import type { Cable } from '@/lib/cables/cable';
 import { sumCables } from '@/lib/totals/lengthTotals';
 import type { CableGroup } from '@/lib/totals/lengthTotals';
+import { CableSearchBar } from './CableSearchBar';
 import { FilterPanel } from './FilterPanel';
 import { MatchSummary } from './MatchSummary';
 
@@ -27,10 +27,11 @@ interface CableQueryListProps<Group extends CableGroup> {
   listHeader?: ReactNode;
 }
 
-/** In a narrower window, "Search" would push the total out of the search bar. */
-const FULL_PLACEHOLDER_MIN_WIDTH = 360;
-
-const LIST_PROPS = { getItemType: (item: object) => ('cables' in item ? 'group' : 'cable') };
+const LIST_PROPS = {
+  getItemType: (item: object) => ('cables' in item ? 'group' : 'cable'),
+  // Each row holds two drawings, so fewer than the default are kept ready off screen.
+  drawDistance: 160,
+};
 
 /** Puts each group before its own cables. */
 export function flattenGroups<Group extends CableGroup>(
@@ -49,14 +50,18 @@ export function CableQueryList<Group extends CableGroup>({
   listHeader,
 }: CableQueryListProps<Group>): ReactElement {
   const unit = useLengthUnit();
-  const { width, fontScale } = useWindowDimensions();
   const listRef = useListScroll(items, query);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const [resetCount, setResetCount] = useState(0);
   const { criteria, appliedCriteria, updateCriteria } = query;
   const isFiltered = isFilterActive(appliedCriteria.filter);
   const isSorted = isSortable && criteria.sortKey !== 'own';
-  const total = describeCableSum(sumCables(query.sortedCables), unit);
   const filterTitle = isSortable ? 'Sort and filter' : 'Filter';
+
+  function showAllCables(): void {
+    updateCriteria({ searchText: '', filter: EMPTY_FILTER });
+    setResetCount((count) => count + 1);
+  }
 
   return (
     <>
@@ -65,31 +70,33 @@ export function CableQueryList<Group extends CableGroup>({
         listProps={LIST_PROPS}
         items={items}
         renderItem={(item) => ('cables' in item ? renderGroup(item) : renderCable(item))}
-        search={{
-          query: criteria.searchText,
-          placeholder: width / fontScale < FULL_PLACEHOLDER_MIN_WIDTH ? total : `Search ${total}`,
-          onChangeQuery: (searchText) => updateCriteria({ searchText }),
-          trailing: (
-            <IconButton
-              icon={SlidersHorizontal}
-              label={filterTitle}
-              size={18}
-              color={isFiltered || isSorted ? 'accent' : 'quiet'}
-              onPress={() => setIsFilterOpen(true)}
-            />
-          ),
-        }}
+        toolbar={
+          <CableSearchBar
+            key={resetCount}
+            initialText={criteria.searchText}
+            total={describeCableSum(sumCables(query.sortedCables), unit)}
+            onSearch={(searchText) => updateCriteria({ searchText })}
+            trailing={
+              <IconButton
+                icon={SlidersHorizontal}
+                label={filterTitle}
+                size={18}
+                color={isFiltered || isSorted ? 'accent' : 'quiet'}
+                onPress={() => setIsFilterOpen(true)}
+              />
+            }
+          />
+        }
         listHeader={
           isFiltered || appliedCriteria.searchText ? <MatchSummary query={query} /> : listHeader
         }
         emptyState={{
           drawing: <IconDrawing icon={FunnelX} />,
           title: 'No matches',
-          message: 'No cable matches all of these filters.',
-          action: {
-            label: 'Clear filters',
-            onPress: () => updateCriteria({ filter: EMPTY_FILTER }),
-          },
+          message: isFiltered
+            ? 'No cable matches all of this.'
+            : 'Search by label, cable, connector, colour, room or note.',
+          action: { label: 'Show all', onPress: showAllCables },
         }}
       />
       {isFilterOpen ? (

@@ -27,8 +27,8 @@ test("one room's 18 cables reach 11 existing rooms within 10 interactions", asyn
     await pressButton(page, 'Copy to rooms');
     await pressButton(page, 'Add rooms');
     await findOverlay(page).getByRole('textbox').fill('Room 205 to Room 212');
-    for (const name of ['Add 8 rooms', 'Close', 'Close', 'Stop selecting'])
-      await pressButton(page, name);
+    await pressButton(page, 'Add 8 rooms');
+    for (const name of ['Close', 'Close', 'Stop selecting']) await pressButton(page, name);
   });
   const interactions = await page.evaluateHandle(() => {
     const counter = { count: 0 };

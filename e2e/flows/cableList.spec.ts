@@ -47,12 +47,20 @@ test('a search finds a row by the label of one piece, and totals the matches', a
   await expect(page.getByText('Showing 4 cables · 300 ft')).toBeVisible();
 });
 
+test('Show all clears a search that matches nothing', async ({ page }) => {
+  await openSampleCables(page);
+  await page.getByRole('searchbox').pressSequentially('toslink');
+  await pressButton(page, 'Show all');
+  await expect(page.getByRole('searchbox')).toBeEmpty();
+  await expectFirstLabels(page, ['MIC-01…08']);
+});
+
 test('filters that match nothing can be cleared', async ({ page }) => {
   await openSampleCables(page);
   await filterCables(page, 'Lobby');
   await expect.poll(() => readRowLabels(page)).toEqual(['LOB-01', 'LOB-02…12']);
   await filterCables(page, 'Tested');
-  await pressButton(page, 'Clear filters');
+  await pressButton(page, 'Show all');
   await expectFirstLabels(page, ['MIC-01…08']);
 });
 

@@ -62,7 +62,10 @@ test('the spare percentage and the reel length survive a restart', async ({ page
 });
 
 test('an ambiguous reel length is refused, and counts no reels', async ({ page }) => {
-  await findField(page, 'Reel length').pressSequentially('1,000');
+  const cableLines = page.getByRole('list', { name: 'Cable to cut' });
+  await fillFields(page, { 'Reel length': '500' });
+  await expect(cableLines).toContainText('reel');
+  await fillFields(page, { 'Reel length': '1,000' });
   await expect(page.getByText('1,000 can be read two ways')).toBeVisible();
-  await expect(page.getByRole('list', { name: 'Cable to cut' })).not.toContainText('reel');
+  await expect(cableLines).not.toContainText('reel');
 });

@@ -17,7 +17,7 @@ interface Criteria {
 
 export interface CableQuery {
   criteria: Criteria;
-  /** The criteria that `matchingCables` reflects. They lag, so that a keystroke paints first. */
+  /** The criteria that `matchingCables` reflects. They lag, so that a tapped chip paints first. */
   appliedCriteria: Criteria;
   updateCriteria(patch: Partial<Criteria>): void;
   context: FilterContext;

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { useProject } from '@/hooks/useProject';
+import { useProjectStore } from '@/hooks/useProject';
 import { useWrite } from '@/hooks/useWrite';
 import { describeCables } from '@/lib/cableList/wording';
 import { duplicateCable, moveCables, saveOwnOrder } from '@/lib/cableList/writeCableList';
-import type { Cable, CableDesign } from '@/lib/cables/cable';
+import type { Cable, CableDesign, CableRun } from '@/lib/cables/cable';
 import { formatLabel } from '@/lib/cables/labels';
 import { addCables, deleteCables, updateCables } from '@/lib/cables/writeCables';
 import { listIds } from '@/lib/db/rows';
@@ -20,15 +20,18 @@ interface CableWrites {
 
 export function useCableWrites(): CableWrites {
   const write = useWrite();
-  const projectId = useProject().id;
-  return useMemo<CableWrites>(
-    () => ({
+  const store = useProjectStore();
+  return useMemo<CableWrites>(() => {
+    const projectId = store.getState().project.id;
+    // Called inside a transaction, when the store holds the result of every earlier write.
+    const getRuns = (): readonly CableRun[] => store.getState().cableRuns;
+    return {
       addCables: (designs) =>
         write((transaction) => addCables(transaction, projectId, designs), {
           undoMessage: `Added ${describeCables(designs)}`,
         }),
       duplicateCable: (cable) =>
-        write((transaction) => duplicateCable(transaction, cable), {
+        write((transaction) => duplicateCable(transaction, getRuns(), cable), {
           undoMessage: `Duplicated ${formatLabel(cable)}`,
         }),
       updateCables: (cables, patch) =>
@@ -37,18 +40,17 @@ export function useCableWrites(): CableWrites {
         }),
       moveCables: (cables, nextId) =>
         write(
-          (transaction) => moveCables(transaction, projectId, new Set(listIds(cables)), nextId),
+          (transaction) => moveCables(transaction, getRuns(), new Set(listIds(cables)), nextId),
           { undoMessage: `Moved ${describeCables(cables)}` },
         ),
       saveOwnOrder: (cables) =>
-        write((transaction) => saveOwnOrder(transaction, listIds(cables)), {
+        write((transaction) => saveOwnOrder(transaction, getRuns(), listIds(cables)), {
           undoMessage: 'Saved as your own order',
         }),
       deleteCables: (cables) =>
         write((transaction) => deleteCables(transaction, listIds(cables)), {
           undoMessage: `Deleted ${describeCables(cables)}`,
         }),
-    }),
-    [write, projectId],
-  );
+    };
+  }, [write, store]);
 }

@@ -1,5 +1,6 @@
+// `runs` is always every cable run of the project, as stored and in the user's own order.
 import { partition } from 'es-toolkit';
-import type { Cable } from '@/lib/cables/cable';
+import type { Cable, CableRun } from '@/lib/cables/cable';
 import { splitCableRows } from '@/lib/cables/cableRows';
 import { createLabelAllocator } from '@/lib/cables/labels';
 import { addCables } from '@/lib/cables/writeCables';
@@ -7,37 +8,60 @@ import type { Transaction } from '@/lib/db/repository';
 import { indexById } from '@/lib/db/rows';
 import { saveRowOrder } from '@/lib/projects/childRows';
 
+/** A narrower gap renumbers the whole list, well before floating point runs out of digits. */
+const MIN_SORT_ORDER_STEP = 2 ** -24;
+
+/** Gives `movedRuns` fractional sort orders between their neighbours, so no other row is written. */
+function saveRunsBetween(
+  transaction: Transaction,
+  movedRuns: readonly CableRun[],
+  [runsBefore, runsAfter]: [CableRun[], CableRun[]],
+): Promise<void> {
+  const gapCount = movedRuns.length + 1;
+  const lowerBound = runsBefore.at(-1)?.sortOrder ?? (runsAfter[0]?.sortOrder ?? 0) - gapCount;
+  const upperBound = runsAfter[0]?.sortOrder ?? lowerBound + gapCount;
+  const step = (upperBound - lowerBound) / gapCount;
+  if (step < MIN_SORT_ORDER_STEP) {
+    return saveRowOrder(transaction, 'cableRuns', [...runsBefore, ...movedRuns, ...runsAfter]);
+  }
+  return transaction.saveRows(
+    'cableRuns',
+    movedRuns.map((run, index) => ({ ...run, sortOrder: lowerBound + step * (index + 1) })),
+  );
+}
+
 /** Inserts a copy directly after `cable`, with the next free label and no bench progress. */
-export async function duplicateCable(transaction: Transaction, cable: Cable): Promise<void> {
-  const { projectId } = cable;
-  const runs = await transaction.listRows('cableRuns', { projectId });
+export async function duplicateCable(
+  transaction: Transaction,
+  runs: readonly CableRun[],
+  cable: Cable,
+): Promise<void> {
   const label = createLabelAllocator(runs)(cable);
-  const copies = await addCables(transaction, projectId, [{ ...cable, label }]);
-  const copyIndex = runs.findIndex((run) => run.id === cable.id) + 1;
-  runs.splice(copyIndex, 0, ...splitCableRows(copies).cableRuns);
-  await saveRowOrder(transaction, 'cableRuns', runs);
+  const copies = await addCables(transaction, cable.projectId, [{ ...cable, label }]);
+  const neighbours = partition(runs, (run) => run.sortOrder <= cable.sortOrder);
+  await saveRunsBetween(transaction, splitCableRows(copies).cableRuns, neighbours);
 }
 
 /** Moves the cables, in their present order, to before the cable `nextId`, or to the end for null. */
-export async function moveCables(
+export function moveCables(
   transaction: Transaction,
-  projectId: string,
+  runs: readonly CableRun[],
   movedIds: ReadonlySet<string>,
   nextId: string | null,
 ): Promise<void> {
-  const runs = await transaction.listRows('cableRuns', { projectId });
   const nextSortOrder = runs.find((run) => run.id === nextId)?.sortOrder ?? Infinity;
   const [movedRuns, otherRuns] = partition(runs, (run) => movedIds.has(run.id));
-  const [runsBefore, runsAfter] = partition(otherRuns, (run) => run.sortOrder < nextSortOrder);
-  await saveRowOrder(transaction, 'cableRuns', [...runsBefore, ...movedRuns, ...runsAfter]);
+  const neighbours = partition(otherRuns, (run) => run.sortOrder < nextSortOrder);
+  return saveRunsBetween(transaction, movedRuns, neighbours);
 }
 
-/** Makes the order of `orderedIds`, which holds every cable of the project, the user's own order. */
-export async function saveOwnOrder(
+/** Makes the order of `orderedIds`, which holds the id of every run, the user's own order. */
+export function saveOwnOrder(
   transaction: Transaction,
+  runs: readonly CableRun[],
   orderedIds: readonly string[],
 ): Promise<void> {
-  const runsById = indexById(await transaction.listRows('cableRuns', { id: orderedIds }));
+  const runsById = indexById(runs);
   const orderedRuns = orderedIds.flatMap((id) => runsById.get(id) ?? []);
-  await saveRowOrder(transaction, 'cableRuns', orderedRuns);
+  return saveRowOrder(transaction, 'cableRuns', orderedRuns);
 }

@@ -14,5 +14,5 @@ export async function storeCables(...overridesPerCable) {
   const { repository } = await openMemoryRepository(job.data);
   const loadCables = async () =>
     joinCableRows(await loadProjectTables(repository, projectId, ['cableRuns', 'cableEnds']));
-  return { projectId, cables, write: repository.write, loadCables };
+  return { cables, write: repository.write, loadCables };
 }

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { duplicateCable, moveCables, saveOwnOrder } from '@/lib/cableList/writeCableList';
 import { deleteCables } from '@/lib/cables/writeCables';
 import { listIds } from '@/lib/db/rows';
@@ -12,7 +13,7 @@ describe('duplicateCable', () => {
       { label: 'MIC-01', quantity: 4, cutCount: 4 },
       { label: 'MIC-05', quantity: 2 },
     );
-    await write((transaction) => duplicateCable(transaction, cables[0]));
+    await write((transaction) => duplicateCable(transaction, cables, cables[0]));
     expect(await loadCables()).toMatchObject([
       { label: 'MIC-01', cutCount: 4 },
       { label: 'MIC-07', quantity: 4, cutCount: 0 },
@@ -20,9 +21,25 @@ describe('duplicateCable', () => {
     ]);
   });
 
+  it('rewrites no other row', async () => {
+    const { cables, write, loadCables } = await storeLabelledCables('ABC');
+    await write((transaction) => duplicateCable(transaction, cables, cables[0]));
+    expect((await loadCables()).map((cable) => cable.sortOrder)).toEqual([0, 0.5, 1, 2]);
+  });
+
+  it('keeps the order after more copies than one gap can hold', async () => {
+    const { write, loadCables } = await storeCables({ label: 'A' }, { label: '0' }, { label: 'Z' });
+    for (let count = 0; count < 60; count += 1) {
+      const cables = await loadCables();
+      await write((transaction) => duplicateCable(transaction, cables, cables[1]));
+    }
+    const labels = (await loadCables()).map((cable) => cable.label);
+    expect(labels).toEqual(['A', '0', ...range(60, 0, -1).map(String), 'Z']);
+  });
+
   it('gives the copy ends of its own', async () => {
     const { cables, write, loadCables } = await storeCables({ label: 'MIC-01' });
-    await write((transaction) => duplicateCable(transaction, cables[0]));
+    await write((transaction) => duplicateCable(transaction, cables, cables[0]));
     await write((transaction) => deleteCables(transaction, listIds(cables)));
     expect(await loadCables()).toMatchObject([{ label: 'MIC-02', endA: { connectorId: 'xlr-3' } }]);
   });
@@ -36,10 +53,10 @@ describe('moveCables', () => {
     ['AD', 'A', 'ADBCE'],
     ['B', null, 'ACDEB'],
   ])('moves %s to before %s, giving %s', async (movedLabels, nextLabel, expectedOrder) => {
-    const { projectId, cables, write, loadCables } = await storeLabelledCables('ABCDE');
+    const { cables, write, loadCables } = await storeLabelledCables('ABCDE');
     const movedIds = new Set(listIds(cables.filter(({ label }) => movedLabels.includes(label))));
     const nextId = cables.find(({ label }) => label === nextLabel)?.id ?? null;
-    await write((transaction) => moveCables(transaction, projectId, movedIds, nextId));
+    await write((transaction) => moveCables(transaction, cables, movedIds, nextId));
     expect(joinLabels(await loadCables())).toBe(expectedOrder);
   });
 });
@@ -47,7 +64,7 @@ describe('moveCables', () => {
 describe('saveOwnOrder', () => {
   it('stores the given order', async () => {
     const { cables, write, loadCables } = await storeLabelledCables('ABC');
-    await write((transaction) => saveOwnOrder(transaction, listIds(cables).reverse()));
+    await write((transaction) => saveOwnOrder(transaction, cables, listIds(cables).reverse()));
     expect(joinLabels(await loadCables())).toBe('CBA');
   });
 });

@@ -28,6 +28,8 @@ export function TotalsView({ cables }: { cables: readonly Cable[] }): ReactEleme
     () => buildPartsList(cables, catalog, options),
     [cables, catalog, options],
   );
+  // The first section fills the screen, so the rest can wait until it has painted.
+  const shownSections = useDeferredValue(sections, sections.slice(0, 1));
   const { pieceCount, length } = sumCables(cables);
   const { siteRequirement } = readCableRating(useProjectRows('surveyAnswers'));
   const estimatedCables = cables.filter((cable) => cable.estimated);
@@ -59,7 +61,7 @@ export function TotalsView({ cables }: { cables: readonly Cable[] }): ReactEleme
           message={siteRequirement}
         />
       ) : null}
-      {sections.map((section) => (
+      {shownSections.map((section) => (
         <PartsCard key={section.id} section={section} />
       ))}
     </ScrollBody>
