@@ -7,15 +7,16 @@ import { createStylesHook } from '@/hooks/useTheme';
 import type { Pinout } from '@/lib/pinouts/pinouts';
 import { SPACING } from '@/theme/metrics';
 
-const CONTACT_COLUMN_WIDTH = 58;
+const PIN_COLUMN_WIDTH = 32;
+const CONTACT_COLUMN_WIDTH = 64;
 
-function PinoutRow({
-  cells,
-  isHeader,
-}: {
+interface PinoutRowProps {
   cells: readonly string[];
+  firstColumnWidth: number;
   isHeader?: boolean;
-}): ReactElement {
+}
+
+function PinoutRow({ cells, firstColumnWidth, isHeader }: PinoutRowProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const [contact, ...signals] = cells;
@@ -27,7 +28,7 @@ function PinoutRow({
         role={role}
         variant={isHeader ? 'caption' : 'mono'}
         color={color}
-        style={{ width: CONTACT_COLUMN_WIDTH * fontScale }}
+        style={{ width: firstColumnWidth * fontScale }}
       >
         {contact}
       </Text>
@@ -48,14 +49,15 @@ function PinoutRow({
 
 export const PinoutTable = memo(function PinoutTable({ pinout }: { pinout: Pinout }) {
   const { title, columns, rows, note } = pinout;
+  const firstColumnWidth = columns[0] === 'Pin' ? PIN_COLUMN_WIDTH : CONTACT_COLUMN_WIDTH;
   return (
     <VStack gap="xs">
       <Text variant="control">{title}</Text>
       {rows.length > 0 ? (
         <View role="table" aria-label={title}>
-          <PinoutRow cells={columns} isHeader />
+          <PinoutRow cells={columns} firstColumnWidth={firstColumnWidth} isHeader />
           {rows.map((cells) => (
-            <PinoutRow key={cells[0]} cells={cells} />
+            <PinoutRow key={cells[0]} cells={cells} firstColumnWidth={firstColumnWidth} />
           ))}
         </View>
       ) : null}

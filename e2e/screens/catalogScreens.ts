@@ -1,5 +1,6 @@
 import { findCard, findOverlay, pressButton, pressRowMenuItem } from '../support/app';
 import { fillCable, findPickerField, openNewCable, XLR_MALE } from '../support/cableEditor';
+import { findBenchCard, openSampleCables, searchCables } from '../support/cableList';
 import { chooseOption, openCatalog, openGroup, openNewEntry, saveEntry } from '../support/catalog';
 import type { ScreenEntry } from '../support/screenVariants';
 
@@ -94,6 +95,15 @@ export const CATALOG_SCREENS: ScreenEntry[] = [
         endB: { path: ['Power', 'IEC C14'] },
       });
       await pressButton(page, 'Accept for this cable');
+    },
+  },
+  {
+    name: 'catalog-pinout',
+    async open(page) {
+      await openSampleCables(page, 'Bench');
+      await searchCables(page, 'POE-01');
+      await pressButton(findBenchCard(page, 'POE-01'), /^Pinout/);
+      await page.getByText('makes a crossover').scrollIntoViewIfNeeded();
     },
   },
 ];

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { createContext, use, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { Keyboard, Modal, Platform, Pressable, StyleSheet } from 'react-native';
@@ -17,6 +18,7 @@ export interface OverlayProps {
 type DismissGuard = (dismiss: () => void) => void;
 
 const DismissGuardRefContext = createContext<Ref<DismissGuard>>(null);
+const SetIsCoveredContext = createContext<(isCovered: boolean) => void>(noop);
 
 /** Lets an overlay's content decide whether a tap on the scrim, or Android's Back, dismisses it. */
 export function useDismissGuard(guard: DismissGuard): void {
@@ -27,9 +29,17 @@ export function useDismissGuard(guard: DismissGuard): void {
 export function Overlay({ title, onClosed, children }: OverlayProps): ReactElement {
   const colors = useColors();
   const [closing, setClosing] = useState<{ afterClose?: () => void }>();
+  const [isCovered, setIsCovered] = useState(false);
+  const setIsParentCovered = use(SetIsCoveredContext);
   const dismissGuardRef = useRef<DismissGuard>(null);
 
   useEffect(() => Keyboard.dismiss(), []);
+
+  // An overlay that this one covers is hidden from screen readers.
+  useEffect(() => {
+    setIsParentCovered(true);
+    return () => setIsParentCovered(false);
+  }, [setIsParentCovered]);
 
   const finishClosing: CloseOverlay = (afterClose) => {
     onClosed();
@@ -51,6 +61,7 @@ export function Overlay({ title, onClosed, children }: OverlayProps): ReactEleme
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
+      aria-hidden={isCovered}
       visible={!closing}
       onRequestClose={requestDismiss}
       onDismiss={() => finishClosing(closing?.afterClose)}
@@ -62,7 +73,9 @@ export function Overlay({ title, onClosed, children }: OverlayProps): ReactEleme
         style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}
       />
       <DismissGuardRefContext value={dismissGuardRef}>
-        <IsOnCardContext value={false}>{children(close)}</IsOnCardContext>
+        <SetIsCoveredContext value={setIsCovered}>
+          <IsOnCardContext value={false}>{children(close)}</IsOnCardContext>
+        </SetIsCoveredContext>
       </DismissGuardRefContext>
     </Modal>
   );
