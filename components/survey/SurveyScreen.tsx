@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { SplitView } from '@/components/ui/screen/SplitView';
 import { useOpenArea } from '@/hooks/survey/useOpenArea';
+import { useDebouncedSurvey } from '@/hooks/survey/useSurvey';
 import { useIsSplitView } from '@/hooks/useIsSplitView';
 import { useProjectRows, useProjectStore } from '@/hooks/useProject';
 import { SITE_AREA_ID } from '@/lib/survey/area';
@@ -11,6 +12,7 @@ import { OverviewScreen } from './overview/OverviewScreen';
 
 export function SurveyScreen(): ReactElement {
   const isSplit = useIsSplitView();
+  const survey = useDebouncedSurvey(isSplit);
   const store = useProjectStore();
   const rooms = useProjectRows('rooms');
   const openArea = useOpenArea();
@@ -19,16 +21,21 @@ export function SurveyScreen(): ReactElement {
   );
   const areaId =
     rooms.find(({ id, surveyed }) => surveyed && id === chosenAreaId)?.id ?? SITE_AREA_ID;
+  const showInPane = useCallback(
+    (nextAreaId: string) => startTransition(() => setChosenAreaId(nextAreaId)),
+    [],
+  );
 
   return (
     <SplitView
       list={
         <OverviewScreen
+          survey={survey}
           selectedAreaId={isSplit ? areaId : null}
-          onOpenArea={isSplit ? setChosenAreaId : openArea}
+          onOpenArea={isSplit ? showInPane : openArea}
         />
       }
-      detail={<AreaScreen areaId={areaId} isPane onSwitchArea={setChosenAreaId} />}
+      detail={<AreaScreen areaId={areaId} isPane onSwitchArea={showInPane} />}
     />
   );
 }

@@ -234,3 +234,26 @@ test('a measured route is offered as a cable length', async ({ page }) => {
 
   await expect(findField(page, 'Length each')).toHaveValue('31');
 });
+
+test('on a tablet, the overview follows what is typed beside it', async ({ page }) => {
+  await page.setViewportSize({ width: 900, height: 1024 });
+  await openSampleSurvey(page);
+  await openArea(page, 'Lobby');
+
+  await typeAnswer(page, 'Room width', '20');
+  await typeAnswer(page, 'Height from the floor', '10.5');
+
+  await expect(findAreaCard(page, 'Lobby')).toContainText('30 × 20 × 10.5 ft');
+});
+
+test('Continue returns to the question that was answered last', async ({ page }) => {
+  await openSampleSurvey(page);
+  await openArea(page, 'Main hall', 'Hazards');
+  await selectAnswer(page, 'mute when the fire alarm', 'Yes');
+  await expect(findScreen(page)).toContainText('48 of 50 answered · saved');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /^Continue/);
+
+  await expect(findQuestion(page, 'mute when the fire alarm')).toBeInViewport();
+});

@@ -9,7 +9,7 @@ import {
 } from '../support/app';
 import { fillCable, findPickerField, saveCable } from '../support/cableEditor';
 import { exportPdf, removeSpaces, sharePdf } from '../support/pdf';
-import { addLibraryPhotos, createJpeg } from '../support/photos';
+import { addLibraryPhotos, createJpeg, supplyImages } from '../support/photos';
 import {
   addRooms,
   ASBESTOS_QUESTION,
@@ -113,7 +113,9 @@ test('a boardroom and six huddle rooms are surveyed and printed, and the third r
       await answerRoomChecks(page, `Outlet H${number}`);
       await pressButton(page, 'Photograph the room');
       await pressButton(page, 'Front wall: add photo');
-      await addLibraryPhotos(page, [createJpeg({ width: 640, height: 480, seed: number })]);
+      await supplyImages(page, () => pressButton(page, 'Choose from library'), [
+        createJpeg({ width: 640, height: 480, seed: number }),
+      ]);
       await expect(findButton(page, 'Front wall: view photo')).toBeVisible();
     }
     await pressButton(page, 'Done');

@@ -18,7 +18,7 @@ import { getSurveySettings } from '@/lib/survey/settings';
 import { saveAnswer, saveAnswerNote } from '@/lib/survey/writeAnswers';
 import type { ProjectUnit } from '@/lib/units/length';
 
-/** What a question card needs to store its answer. Its identity changes only with the page. */
+/** What a question card needs to store its answer. It keeps its identity between renders. */
 export interface AnswerRecorder {
   unit: ProjectUnit;
   /** Makes `question` the one that "Next unanswered" continues from. */
@@ -51,30 +51,32 @@ export function useAreaSession(area: Area, initialPosition: Position | undefined
       getStoredPosition(getSurveySettings(store.getState().surveySettings), areaId) ??
       START_POSITION,
   );
-  const currentQuestionIdRef = useRef(target.questionId);
-  const { page } = target;
+  const positionRef = useRef<Position>(target);
 
-  const recorder = useMemo(
-    (): AnswerRecorder => ({
+  const recorder = useMemo((): AnswerRecorder => {
+    const getPosition = ({ id }: Question): Position => ({
+      page: positionRef.current.page,
+      questionId: id,
+    });
+    return {
       unit,
       setCurrentQuestion(question) {
-        currentQuestionIdRef.current = question.id;
+        positionRef.current = getPosition(question);
       },
       async saveValue(transaction, question, value) {
         await saveAnswer(transaction, { projectId, roomId }, question, value, unit);
-        await savePosition(transaction, projectId, areaId, { page, questionId: question.id });
+        await savePosition(transaction, projectId, areaId, getPosition(question));
       },
       async saveNote(transaction, question, text) {
         await saveAnswerNote(transaction, { projectId, roomId }, question, text);
-        await savePosition(transaction, projectId, areaId, { page, questionId: question.id });
+        await savePosition(transaction, projectId, areaId, getPosition(question));
       },
-    }),
-    [projectId, areaId, roomId, unit, page],
-  );
+    };
+  }, [projectId, areaId, roomId, unit]);
 
   function jumpTo(nextTarget: JumpTarget): void {
     Keyboard.dismiss();
-    currentQuestionIdRef.current = nextTarget.questionId;
+    positionRef.current = nextTarget;
     setTarget(nextTarget);
     // A failure is not shown, so that the survey can still be read on a full phone.
     repository
@@ -87,7 +89,7 @@ export function useAreaSession(area: Area, initialPosition: Position | undefined
     recorder,
     showPage: (nextPage) => jumpTo({ page: nextPage, questionId: null }),
     showNextUnanswered() {
-      const position = findNextUnanswered(area, { page, questionId: currentQuestionIdRef.current });
+      const position = findNextUnanswered(area, positionRef.current);
       if (position) jumpTo({ ...position, shouldFocus: true });
     },
   };

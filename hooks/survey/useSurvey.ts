@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { debounce } from 'es-toolkit';
+import { useEffect, useMemo, useState } from 'react';
 import { useProjectSelector, useProjectTables } from '@/hooks/useProject';
 import { buildArea, SITE_AREA_ID, SURVEY_TABLES } from '@/lib/survey/area';
 import type { Area } from '@/lib/survey/area';
@@ -7,6 +8,26 @@ import type { Survey } from '@/lib/survey/survey';
 
 export function useSurvey(): Survey {
   const tables = useProjectTables(SURVEY_TABLES);
+  return useMemo(() => buildSurvey(tables), [tables]);
+}
+
+const DEBOUNCE_MS = 500;
+
+/** With `isDebounced`, a run of keystrokes re-evaluates all the rooms only at its start and end. */
+export function useDebouncedSurvey(isDebounced: boolean): Survey {
+  const liveTables = useProjectTables(SURVEY_TABLES);
+  const [debouncedTables, setDebouncedTables] = useState(liveTables);
+  const updateTables = useMemo(
+    () => debounce(setDebouncedTables, DEBOUNCE_MS, { edges: ['leading', 'trailing'] }),
+    [],
+  );
+
+  useEffect(() => {
+    if (isDebounced) updateTables(liveTables);
+  }, [isDebounced, liveTables, updateTables]);
+  useEffect(() => updateTables.cancel, [updateTables]);
+
+  const tables = isDebounced ? debouncedTables : liveTables;
   return useMemo(() => buildSurvey(tables), [tables]);
 }
 

@@ -66,7 +66,7 @@ export function findRaisedConcern(
 }
 
 /** Each method gives null for an answer that is missing, hidden, unknown or N/A. */
-export interface AnswerReader {
+interface AnswerReader {
   getKey(questionId: string): string | null;
   /** A length is in micrometres. */
   getNumber(questionId: string): number | null;

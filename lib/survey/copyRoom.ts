@@ -1,8 +1,10 @@
 import { uniq } from 'es-toolkit';
 import type { Transaction } from '@/lib/db/repository';
 import { listIds } from '@/lib/db/rows';
+import { loadProjectTables } from '@/lib/db/snapshots';
 import { indexAnswers, isAnswered } from './answers';
 import type { Answer } from './answers';
+import { buildArea, SURVEY_TABLES } from './area';
 import type { Area } from './area';
 
 export function listCopyableAnswers({ items }: Area): Answer[] {
@@ -14,14 +16,15 @@ export function listCopyableAnswers({ items }: Area): Answer[] {
 /** Fills the unanswered questions of each target room. Notes and photos are not copied. */
 export async function copyRoomAnswers(
   transaction: Transaction,
-  source: Area,
+  projectId: string,
+  sourceRoom: Pick<Area, 'id' | 'name'>,
   targetRoomIds: readonly string[],
 ): Promise<void> {
-  const sourceAnswers = listCopyableAnswers(source);
-  const storedAnswers = await transaction.listRows('surveyAnswers', { roomId: targetRoomIds });
+  const tables = await loadProjectTables(transaction, projectId, SURVEY_TABLES);
+  const sourceAnswers = listCopyableAnswers(buildArea(tables, sourceRoom));
 
   const copies = targetRoomIds.flatMap((roomId) => {
-    const targetAnswers = indexAnswers(storedAnswers, roomId);
+    const targetAnswers = indexAnswers(tables.surveyAnswers, roomId);
     return sourceAnswers.flatMap((answer) => {
       const target = targetAnswers.get(answer.questionId);
       if (target && target.state !== 'unanswered') return [];

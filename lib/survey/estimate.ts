@@ -16,8 +16,8 @@ export const END_HEIGHT_LABELS = {
   ceiling: 'Ceiling',
 };
 
-export type Span = keyof typeof SPAN_LABELS;
-export type EndHeight = keyof typeof END_HEIGHT_LABELS;
+type Span = keyof typeof SPAN_LABELS;
+type EndHeight = keyof typeof END_HEIGHT_LABELS;
 
 export const MARGIN_PERCENT = 10;
 

@@ -7,7 +7,7 @@ import { formatAnswer } from './answerText';
 import type { Question, Section } from './questions';
 
 /** A room of a project, or its site when `roomId` is null. */
-export interface AreaKey {
+interface AreaKey {
   projectId: string;
   roomId: string | null;
 }

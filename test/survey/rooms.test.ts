@@ -54,7 +54,9 @@ describe('copying a room', () => {
     addPhoto(job, 'Source', { questionId: LENGTH });
     stored = await storeJob(job);
     const [source, target] = buildSurvey(job.data).rooms;
-    await stored.write((transaction) => copyRoomAnswers(transaction, source, [target.id]));
+    await stored.write((transaction) =>
+      copyRoomAnswers(transaction, stored.projectId, source, [target.id]),
+    );
   });
 
   test('marks the copy, and leaves out notes and photos', async () => {

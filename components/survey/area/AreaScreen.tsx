@@ -1,5 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import type { ReactElement } from 'react';
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
 import { ErrorRefContext } from '@/components/ui/FieldMessage';
@@ -35,7 +35,9 @@ function AreaEditor({
   onSwitchArea,
 }: Omit<AreaScreenProps, 'areaId'> & { area: Area }): ReactElement {
   const session = useAreaSession(area, initialPosition);
-  const { target, recorder, showPage } = session;
+  const { recorder, showPage } = session;
+  // The tapped chip paints before its page has rendered.
+  const target = useDeferredValue(session.target);
   const { errorCount, registerErrorView } = useFieldErrorCount();
   const [isSwitching, setIsSwitching] = useState(false);
   const progress = countProgress(area.items);
@@ -68,7 +70,7 @@ function AreaEditor({
         />
       }
     >
-      <PageChips area={area} selectedPage={target.page} onSelect={showPage} />
+      <PageChips area={area} selectedPage={session.target.page} onSelect={showPage} />
       <ErrorRefContext value={registerErrorView}>
         {target.page === 'photos' ? (
           <PhotosPage area={area} />

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type { ComponentRef, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
@@ -27,6 +27,14 @@ function describePage(area: Area, page: Page): string {
 /** A row of an area's pages that keeps the selected one in view. */
 export function PageChips({ area, selectedPage, onSelect }: PageChipsProps): ReactElement {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const offsetsRef = useRef(new Map<Page, number>());
+
+  const revealSelectedChip = useCallback(() => {
+    const offset = offsetsRef.current.get(selectedPage) ?? 0;
+    scrollRef.current?.scrollTo({ x: Math.max(0, offset - LEADING_CLEARANCE) });
+  }, [selectedPage]);
+  useEffect(revealSelectedChip, [revealSelectedChip]);
+
   return (
     <ScrollView
       ref={scrollRef}
@@ -40,11 +48,10 @@ export function PageChips({ area, selectedPage, onSelect }: PageChipsProps): Rea
         const isSelected = page === selectedPage;
         return (
           <View
-            // The key remounts a chip when it is selected, so that it reports its layout.
-            key={`${page}:${isSelected}`}
-            onLayout={({ nativeEvent: { layout } }) => {
-              if (isSelected)
-                scrollRef.current?.scrollTo({ x: Math.max(0, layout.x - LEADING_CLEARANCE) });
+            key={page}
+            onLayout={({ nativeEvent }) => {
+              offsetsRef.current.set(page, nativeEvent.layout.x);
+              if (isSelected) revealSelectedChip();
             }}
           >
             <Chip

@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { memo, useDeferredValue } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NEW_RECORD_ID } from '@/components/forms/RecordRoute';
@@ -24,6 +25,9 @@ import { saveSectionNote } from '@/lib/survey/writeAnswers';
 import { SPACING } from '@/theme/metrics';
 import { CopiedNotice } from './CopiedNotice';
 import { QuestionCard } from './QuestionCard';
+
+/** About one screen of cards. The others render after these have painted. */
+const INITIAL_CARD_COUNT = 4;
 
 interface SectionFooterProps {
   area: Area;
@@ -83,13 +87,20 @@ interface QuestionsPageProps {
 }
 
 /** The opening page of an area, or one of its five sections. */
-export function QuestionsPage({ area, target, recorder }: QuestionsPageProps): ReactElement {
+export const QuestionsPage = memo(function QuestionsPage({
+  area,
+  target,
+  recorder,
+}: QuestionsPageProps): ReactElement {
   const { scrollRef, contentRef, targetRef } = useScrollToTarget(target);
   const arePhotosAllowed = useArePhotosAllowed();
   const section = SECTIONS.find((candidate) => candidate === target.page);
   const pageItems = listPageItems(area, target.page);
   // An action can lead to a question that the Quick view leaves out.
   const items = pageItems.filter((item) => item.isInView || item.question.id === target.questionId);
+  // Scrolling to a question needs the whole page.
+  const isFullyRendered = useDeferredValue(true, target.questionId !== null);
+  const renderedItems = isFullyRendered ? items : items.slice(0, INITIAL_CARD_COUNT);
 
   return (
     <ScrollBody scrollRef={scrollRef} contentRef={contentRef}>
@@ -97,7 +108,7 @@ export function QuestionsPage({ area, target, recorder }: QuestionsPageProps): R
       {items.length === 0 ? (
         <FieldMessage hint="This section’s questions are asked in each room." />
       ) : null}
-      {items.map((item, index) => {
+      {renderedItems.map((item, index) => {
         const { id, text } = item.question;
         const isTarget = id === target.questionId;
         return (
@@ -128,6 +139,6 @@ export function QuestionsPage({ area, target, recorder }: QuestionsPageProps): R
       ) : null}
     </ScrollBody>
   );
-}
+});
 
 const styles = StyleSheet.create({ followUp: { marginLeft: SPACING.lg } });

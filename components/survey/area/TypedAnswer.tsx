@@ -41,7 +41,8 @@ export function TypedAnswer({
 }: AnswerControlProps & { shouldFocus: boolean }): ReactElement {
   const { unit } = recorder;
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const [isTyping, setIsTyping] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
+  const [hasDraft, setHasDraft] = useState(false);
   const storedText = formatAnswerInput(question, answer, unit);
   const storedKey = answer?.state === 'answered' ? null : getAnswerKey(answer);
   const { selectedKey, toggleKey } = useAnswerSelection(question, storedKey, recorder);
@@ -54,23 +55,25 @@ export function TypedAnswer({
         parseTypedAnswer(question, typedText, unit).answerValue,
       ),
   });
-  // Otherwise the field follows the stored answer, which Undo or a room copy can change.
-  const text = isTyping || autosave.error ? autosave.text : storedText;
-  const isStoredAndValid = text === storedText && answer?.state === 'answered';
+  const text = hasDraft ? autosave.text : storedText;
+  const { answerValue, error } = parseTypedAnswer(question, text, unit);
+  // Once the draft is stored, the field follows the answer, which Undo or a room copy can change.
+  if (hasDraft && !isFocused && answerValue.value === (answer?.value ?? null)) setHasDraft(false);
 
   useEffect(() => {
     if (shouldFocus) inputRef.current?.focus();
   }, [shouldFocus]);
 
   function changeText(nextText: string): void {
-    setIsTyping(true);
+    setHasDraft(true);
     autosave.changeText(nextText);
   }
 
   function replaceText(key: string, label: string): void {
     inputRef.current?.blur();
+    setHasDraft(false);
     if (autosave.error) autosave.changeText('');
-    toggleKey(key, storedText ? `Answer changed to ${label}` : undefined);
+    toggleKey(key, text ? `Answer changed to ${label}` : undefined);
   }
 
   return (
@@ -84,10 +87,13 @@ export function TypedAnswer({
             label={question.text}
             isLabelHidden
             value={text}
-            error={isStoredAndValid ? undefined : parseTypedAnswer(question, text, unit).error}
+            error={hasDraft || answer?.state === 'invalid' ? error : undefined}
             onChangeText={changeText}
-            onFocus={() => recorder.setCurrentQuestion(question)}
-            onBlur={() => setIsTyping(false)}
+            onFocus={() => {
+              setIsFocused(true);
+              recorder.setCurrentQuestion(question);
+            }}
+            onBlur={() => setIsFocused(false)}
           />
         </View>
         <View style={styles.chips}>

@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
 import Spline from 'lucide-react-native/icons/spline';
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { ProgressSheet } from '@/components/export/ProgressSheet';
 import { NEW_RECORD_ID } from '@/components/forms/RecordRoute';
 import { Button } from '@/components/ui/Button';
@@ -14,24 +15,28 @@ import { LinkCard } from '@/components/ui/LinkCard';
 import { ListScreen } from '@/components/ui/screen/ListScreen';
 import { useReportExport } from '@/hooks/export/useReportExport';
 import { useEnsureArea } from '@/hooks/survey/useOpenArea';
-import { useSurvey } from '@/hooks/survey/useSurvey';
 import { useOpenProjectScreen } from '@/hooks/useOpenProjectScreen';
 import { useOverlays } from '@/hooks/useOverlays';
 import { useProject, useProjectRows } from '@/hooks/useProject';
 import { groupOpenActions, summarizeActions } from '@/lib/survey/actions';
+import type { Survey } from '@/lib/survey/survey';
 import { useRoomActions } from '../rooms/useRoomActions';
 import { AreaCard } from './AreaCard';
 import { OverviewHeader } from './OverviewHeader';
 
 interface OverviewScreenProps {
+  survey: Survey;
   /** The area in the detail pane, on a tablet. */
   selectedAreaId: string | null;
   onOpenArea(areaId: string): void;
 }
 
-export function OverviewScreen({ selectedAreaId, onOpenArea }: OverviewScreenProps): ReactElement {
+export const OverviewScreen = memo(function OverviewScreen({
+  survey,
+  selectedAreaId,
+  onOpenArea,
+}: OverviewScreenProps): ReactElement {
   const project = useProject();
-  const survey = useSurvey();
   const routeCount = useProjectRows('measuredRoutes').length;
   const openScreen = useOpenProjectScreen();
   const ensureArea = useEnsureArea();
@@ -105,4 +110,4 @@ export function OverviewScreen({ selectedAreaId, onOpenArea }: OverviewScreenPro
       <ProgressSheet task={task} />
     </>
   );
-}
+});

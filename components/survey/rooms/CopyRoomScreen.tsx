@@ -10,6 +10,7 @@ import { ListScreen } from '@/components/ui/screen/ListScreen';
 import { navigateBack } from '@/hooks/navigateBack';
 import { useSurvey } from '@/hooks/survey/useSurvey';
 import { useOpenProjectScreen } from '@/hooks/useOpenProjectScreen';
+import { useProject } from '@/hooks/useProject';
 import { useWrite } from '@/hooks/useWrite';
 import { listIds } from '@/lib/db/rows';
 import { countProgress, describeProgress } from '@/lib/survey/area';
@@ -20,6 +21,7 @@ import { SPACING } from '@/theme/metrics';
 import { FloorPlanDrawing } from '../SurveyDrawings';
 
 export function CopyRoomScreen({ source }: { source: Area }): ReactElement {
+  const projectId = useProject().id;
   const write = useWrite();
   const openScreen = useOpenProjectScreen();
   const targets = useSurvey().rooms.filter((room) => room.id !== source.id);
@@ -32,7 +34,7 @@ export function CopyRoomScreen({ source }: { source: Area }): ReactElement {
   async function copyAnswers(): Promise<void> {
     setIsCopying(true);
     const isSaved = await write(
-      (transaction) => copyRoomAnswers(transaction, source, selectedIds),
+      (transaction) => copyRoomAnswers(transaction, projectId, source, selectedIds),
       {
         undoMessage: `Copied to ${selectionText}`,
       },
