@@ -1,4 +1,4 @@
-import { difference, xor } from 'es-toolkit';
+import { xor } from 'es-toolkit';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
@@ -11,12 +11,11 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useExportSettings } from '@/hooks/export/useExportSettings';
 import { useProjectSelector } from '@/hooks/useProject';
-import { isPresetChosen, SECTION_PRESETS } from '@/lib/report/exportSettings';
+import { isPresetChosen, SECTION_PRESETS, toPresetPatch } from '@/lib/report/exportSettings';
 import {
   describeSectionCount,
   listFilledSectionKeys,
   REPORT_SECTIONS,
-  SECTION_KEYS,
 } from '@/lib/report/sectionRegistry';
 import { SPACING } from '@/theme/metrics';
 
@@ -36,9 +35,7 @@ export function SectionChooser(): ReactElement {
             key={preset.name}
             label={preset.name}
             isSelected={isPresetChosen(preset, settings)}
-            onPress={() =>
-              updateSettings({ excludedSections: difference(SECTION_KEYS, preset.sectionKeys) })
-            }
+            onPress={() => updateSettings(toPresetPatch(preset))}
           />
         ))}
       </ChipRow>

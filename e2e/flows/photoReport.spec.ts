@@ -38,7 +38,6 @@ test('100 detailed photos stay under 20 MB, and 200 print in parts under 8 MB', 
   await openEmptyProject(page);
   await addDetailedPhotos(page, range(1, 101));
   const { byteLength } = await exportPdf(page);
-  console.log(byteLength);
   expect(byteLength).toBeLessThan(20_000_000);
 
   await addDetailedPhotos(page, range(101, 201));

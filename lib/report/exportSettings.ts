@@ -59,8 +59,16 @@ export function listChosenSectionKeys(data: ProjectData): SectionKey[] {
   return listFilledSectionKeys(data).filter((key) => !excludedKeys.includes(key));
 }
 
-export function isPresetChosen(preset: SectionPreset, settings: ExportSettings): boolean {
-  return isEqual(difference(SECTION_KEYS, settings.excludedSections), preset.sectionKeys);
+/** A preset also clears the owner filter, which would otherwise leave most of the survey out. */
+export function toPresetPatch({ sectionKeys }: SectionPreset): Partial<ExportSettings> {
+  return { excludedSections: difference(SECTION_KEYS, sectionKeys), surveyOwner: null };
+}
+
+export function isPresetChosen({ sectionKeys }: SectionPreset, settings: ExportSettings): boolean {
+  return (
+    !settings.surveyOwner &&
+    isEqual(difference(SECTION_KEYS, settings.excludedSections), sectionKeys)
+  );
 }
 
 /** Turns the project's remembered choices into the options of a report. */

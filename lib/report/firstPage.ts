@@ -43,13 +43,14 @@ function renderContactCard(role: string, contact: Row<'contactPresets'> | undefi
   </div>`;
 }
 
-function renderContactsAndNotes({ to, from, notes }: ReportOptions): Blocks {
+function renderContacts({ to, from }: ReportOptions): Blocks {
   const cards = [renderContactCard('To', to), renderContactCard('From', from)];
+  return cards.some(Boolean) && html`<div class="contacts">${cards}</div>`;
+}
+
+function renderNotes({ notes }: ReportOptions): Blocks {
   const paragraphs = renderProse(notes);
-  return [
-    cards.some(Boolean) && html`<div class="contacts">${cards}</div>`,
-    paragraphs.length > 0 && [renderHeading('Notes'), paragraphs],
-  ];
+  return paragraphs.length > 0 && [renderHeading('Notes'), paragraphs];
 }
 
 /** The top of a short report, whose first section follows on the same page. */
@@ -66,8 +67,9 @@ export function renderMasthead({ data, options }: ReportContext, logoUri: string
       </div>
       ${renderBranding(options, logoUri)}
     </div>`,
-    renderContactsAndNotes(options),
-    sectionKeys.length > 1 && html`<p class="prose"><b>Contents:</b> ${contents}</p>`,
+    renderContacts(options),
+    sectionKeys.length > 1 && html`<p><b>Contents:</b> ${contents}</p>`,
+    renderNotes(options),
   ];
 }
 
@@ -93,7 +95,8 @@ export function renderCover(
       </div>
       <div class="facts">${facts}</div>
     </div>`,
-    renderContactsAndNotes(options),
+    renderContacts(options),
+    renderNotes(options),
     renderHeading('Contents', 'Page'),
     options.sectionKeys.map(
       (key, index) =>

@@ -33,7 +33,7 @@ h3 { font-size: 14px; line-height: 18px; }
 .band.total { padding: 7px 6px; background: none; }
 
 .figures { display: flex; gap: 8px; padding: 4px 0 8px; break-inside: avoid; }
-.figures > div, .card { flex: 1; min-width: 0; padding: 8px 12px; border: 1px solid #999; border-radius: 6px; }
+.figures > div, .card { flex: 1; min-width: 0; margin-right: 1px; padding: 8px 12px; border: 1px solid #999; border-radius: 6px; }
 .figures b { display: block; font-size: 20px; line-height: 26px; }
 .notice { padding: 4px 0; break-inside: avoid; }
 .notice > p { padding: 7px 12px; border: 1px solid #999; border-left: 4px solid #111; border-radius: 3px; }

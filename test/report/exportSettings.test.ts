@@ -2,6 +2,9 @@ import { contactFormSchema, toContactFormValues } from '@/lib/contacts/contactFo
 import {
   createExportSettings,
   getReportTitle,
+  isPresetChosen,
+  SECTION_PRESETS,
+  toPresetPatch,
   resolveReportOptions,
   updateExportSettings,
 } from '@/lib/report/exportSettings';
@@ -28,6 +31,16 @@ test('empty and unticked sections are left out', () => {
   expect(resolveReportOptions(data, GLOBAL_DATA, new Date()).sectionKeys).toEqual([
     'cables',
     'rack',
+  ]);
+});
+
+test.each(SECTION_PRESETS)('$name clears a remembered owner filter', (preset) => {
+  const filtered = { ...createExportSettings('project', 'a4'), surveyOwner: 'electrician' };
+  const settings = { ...filtered, ...toPresetPatch(preset) };
+  expect(settings.surveyOwner).toBeNull();
+  expect([filtered, settings].map((choices) => isPresetChosen(preset, choices))).toEqual([
+    false,
+    true,
   ]);
 });
 
