@@ -1,5 +1,6 @@
-import { useImperativeHandle } from 'react';
-import type { ReactElement, Ref } from 'react';
+import { useImperativeHandle, useRef } from 'react';
+import type { ComponentRef, ReactElement, Ref } from 'react';
+import type { TextInput } from 'react-native';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { Button } from '@/components/ui/Button';
 import { useCableForm } from '@/hooks/cables/useCableForm';
@@ -39,6 +40,7 @@ export function CableFormScreen({
   const project = useProject();
   const { showToast } = useOverlays();
   const form = useCableForm(source, onSaved);
+  const lengthInputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const storedCable = source.mode === 'edit' ? source.cable : undefined;
 
   useImperativeHandle(ref, () => ({ requestLeave: form.requestLeave }));
@@ -46,6 +48,7 @@ export function CableFormScreen({
   function saveAndContinue(): Promise<void> {
     return form.submitAndContinue((savedCable) => {
       showToast({ message: `Saved ${formatLabel(savedCable)}` });
+      lengthInputRef.current?.focus();
       return toNextValues(form.getValues(), savedCable.label);
     });
   }
@@ -74,7 +77,7 @@ export function CableFormScreen({
       <LabelField form={form} />
       <CableSpecFields form={form} />
       <EndFields form={form} cableId={storedCable?.id} />
-      <CutFields form={form} />
+      <CutFields form={form} lengthInputRef={lengthInputRef} />
       <BuildChecks form={form} cableId={storedCable?.id} />
       <ColourFields form={form} />
       <OptionalFields form={form} />

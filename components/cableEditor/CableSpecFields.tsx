@@ -27,7 +27,7 @@ export function CableSpecFields({ form }: { form: CableForm }): ReactElement {
 
   return (
     <>
-      <Columns>
+      <Columns minColumnWidth={150}>
         <PickerField
           label="Cable type"
           valueText={catalog.cableTypes.findById(cableTypeId)?.name}

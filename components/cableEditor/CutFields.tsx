@@ -1,12 +1,14 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import { FormLengthField, FormStepperField } from '@/components/forms/FormFields';
 import { LengthSuggestions } from '@/components/survey/LengthSuggestions';
 import { Card } from '@/components/ui/Card';
-import { Columns } from '@/components/ui/Columns';
 import { Notice } from '@/components/ui/Notice';
+import { HStack, VStack } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import type { TextFieldProps } from '@/components/ui/TextField';
 import { usePartialDesign } from '@/hooks/cables/useCableForm';
 import type { CableForm } from '@/hooks/cables/useCableForm';
 import { formatLabel } from '@/lib/cables/labels';
@@ -14,7 +16,10 @@ import { QUANTITY_LIMITS } from '@/lib/cables/limits';
 import { ESTIMATED_TEXT } from '@/lib/cables/wording';
 import { parseNumberedName } from '@/lib/text/numberedName';
 import { formatLengthInput } from '@/lib/units/length';
-import { SPACING } from '@/theme/metrics';
+import { SPACING, TOUCH_TARGET } from '@/theme/metrics';
+
+const MIN_QUANTITY_TEXT_WIDTH = 74;
+const MIN_LENGTH_WIDTH = 124;
 
 function SurveyLengths({ form }: { form: CableForm }): ReactElement {
   const { control, context, patchValues } = form;
@@ -65,20 +70,36 @@ function NumberingField({ form }: { form: CableForm }): ReactElement | null {
   );
 }
 
+interface CutFieldsProps {
+  form: CableForm;
+  lengthInputRef: TextFieldProps['ref'];
+}
+
 /** How many pieces there are, how long each is, and whether each has its own number. */
-export function CutFields({ form }: { form: CableForm }): ReactElement {
+export function CutFields({ form, lengthInputRef }: CutFieldsProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const { control, context } = form;
   return (
     <>
-      <Columns minColumnWidth={170}>
-        <FormStepperField control={control} name="quantity" label="Quantity" {...QUANTITY_LIMITS} />
-        <FormLengthField
-          control={control}
-          name="lengthEach"
-          label="Length each"
-          unit={context.unit}
-        />
-      </Columns>
+      <HStack align="flex-start" wrap>
+        <VStack grow style={{ minWidth: 2 * TOUCH_TARGET + MIN_QUANTITY_TEXT_WIDTH * fontScale }}>
+          <FormStepperField
+            control={control}
+            name="quantity"
+            label="Quantity"
+            {...QUANTITY_LIMITS}
+          />
+        </VStack>
+        <VStack grow style={{ minWidth: MIN_LENGTH_WIDTH * fontScale }}>
+          <FormLengthField
+            ref={lengthInputRef}
+            control={control}
+            name="lengthEach"
+            label="Length each"
+            unit={context.unit}
+          />
+        </VStack>
+      </HStack>
       <SurveyLengths form={form} />
       <NumberingField form={form} />
     </>

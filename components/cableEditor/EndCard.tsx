@@ -17,6 +17,11 @@ import type { EndValues } from '@/lib/cables/endForm';
 import { describeEnd, describeHeatshrink } from '@/lib/cables/wording';
 import { SPACING } from '@/theme/metrics';
 
+/** Uses no-break spaces, so that a narrow card never parts the figure from its unit. */
+function keepCutLengthTogether(description: string): string {
+  return description.replace(/cut [^,]+$/, (cutLength) => cutLength.replace(/ /g, '\u00A0'));
+}
+
 function EndSummary({ end }: { end: CableEnd }): ReactElement {
   return (
     <>
@@ -29,7 +34,7 @@ function EndSummary({ end }: { end: CableEnd }): ReactElement {
       <HStack style={styles.heatshrink}>
         {end.hsEnabled ? <ColourSwatch colour={end.hsColour} /> : null}
         <Text variant="caption" color="quiet">
-          {describeHeatshrink(end)}
+          {keepCutLengthTogether(describeHeatshrink(end))}
         </Text>
       </HStack>
     </>

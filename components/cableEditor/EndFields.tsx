@@ -7,6 +7,7 @@ import { Columns } from '@/components/ui/Columns';
 import type { CableForm } from '@/hooks/cables/useCableForm';
 import { useEndPicker } from '@/hooks/cables/useEndPicker';
 import { useOverlays } from '@/hooks/useOverlays';
+import { toPartialDesign } from '@/lib/cables/cableForm';
 import { isEndChosen, toMatingEndValues } from '@/lib/cables/endForm';
 import type { EndValues } from '@/lib/cables/endForm';
 import { EndCard } from './EndCard';
@@ -27,6 +28,13 @@ export function EndFields({
   const endA = useController({ control, name: 'endA' });
   const endB = useController({ control, name: 'endB' });
 
+  function editEnd(title: string, values: EndValues, onChange: (values: EndValues) => void): void {
+    const { bought, cableSpecId } = toPartialDesign(getValues(), context);
+    // The project's default heatshrink is for cables that are made up.
+    const initialValues = bought && !isEndChosen(values) ? { ...values, hsEnabled: false } : values;
+    openEndPicker({ title, initialValues, cableSpecId, onChange });
+  }
+
   function renderCard(
     title: string,
     { field, fieldState }: typeof endA | typeof endB,
@@ -36,14 +44,7 @@ export function EndFields({
         title={title}
         values={field.value}
         isInvalid={fieldState.invalid}
-        onPress={() =>
-          openEndPicker({
-            title,
-            initialValues: field.value,
-            cableSpecId: getValues('cableSpecId'),
-            onChange: (values) => patchValues({ [field.name]: values }),
-          })
-        }
+        onPress={() => editEnd(title, field.value, field.onChange)}
       />
     );
   }
@@ -55,7 +56,7 @@ export function EndFields({
 
   return (
     <>
-      <Columns>
+      <Columns minColumnWidth={150}>
         {renderCard('End A', endA)}
         {renderCard('End B', endB)}
       </Columns>

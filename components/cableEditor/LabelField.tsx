@@ -14,8 +14,9 @@ export function LabelField({ form }: { form: CableForm }): ReactElement {
       label="Label"
       keyboard="code"
       isMonospace
+      selectTextOnFocus={field.value === null}
       value={field.value ?? proposedLabel}
-      placeholder={proposedLabel || 'Proposed once you choose a cable'}
+      placeholder={proposedLabel || 'Proposed from the cable type'}
       onChangeText={field.onChange}
       error={fieldState.error?.message}
     />

@@ -1,20 +1,24 @@
-import Cable from 'lucide-react-native/icons/cable';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
-import { IconDrawing } from '@/components/ui/EmptyState';
-import { OptionRow } from '@/components/ui/OptionRow';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Grid } from '@/components/ui/Grid';
+import { IconButton } from '@/components/ui/IconButton';
+import { OptionTile } from '@/components/ui/OptionTile';
 import { Overlay } from '@/components/ui/overlays/Overlay';
 import { Panel } from '@/components/ui/overlays/Panel';
-import { ListBody } from '@/components/ui/screen/ListBody';
+import { ScrollBody } from '@/components/ui/screen/ScrollScreen';
 import { SearchBar } from '@/components/ui/SearchBar';
-import { SectionHeading } from '@/components/ui/SectionHeading';
-import { HStack } from '@/components/ui/Stack';
+import { HStack, VStack } from '@/components/ui/Stack';
 import { useCatalog } from '@/hooks/useCatalog';
-import { listCableChoices } from '@/lib/cables/cableChoices';
 import type { CableSpec } from '@/lib/catalog/catalog';
+import { SPACING } from '@/theme/metrics';
 import { AddCableButton } from './AddCableButton';
+import { CableSpecList } from './CableSpecList';
+import { CableTypeArt } from './CableTypeArt';
+
+/** Any narrower, and a tile breaks "Microphone" across two lines. */
+const THREE_COLUMN_MIN_WIDTH = 360;
 
 interface CablePickerProps {
   /** The current choice, which is shown as selected. */
@@ -34,67 +38,75 @@ export function CablePicker({
 }: CablePickerProps): ReactElement {
   const catalog = useCatalog();
   const [typeId, setTypeId] = useState(initialTypeId);
-  const [query, setQuery] = useState('');
-  const selectedSpec = catalog.cableSpecs.findById(cableSpecId);
-  const isSearching = query.trim() !== '';
-  const title = isSearching
-    ? 'All cables'
-    : (catalog.cableTypes.findById(typeId)?.name ?? 'Cable type');
+  const [searchText, setSearchText] = useState('');
+  const query = searchText.trim();
+  const columnCount = useWindowDimensions().width < THREE_COLUMN_MIN_WIDTH ? 2 : 3;
+  const selectedTypeId = catalog.cableSpecs.findById(cableSpecId)?.cableTypeId;
+  const title = query ? 'All cables' : (catalog.cableTypes.findById(typeId)?.name ?? 'Cable type');
+
+  function renderStep(pickSpec: (spec: CableSpec) => void): ReactElement {
+    const addButton = (
+      <AddCableButton cableTypeId={typeId} initialName={query} onAdded={pickSpec} />
+    );
+    if (typeId || query) {
+      return (
+        <CableSpecList
+          cableTypeId={typeId}
+          query={query}
+          selectedId={cableSpecId}
+          footer={addButton}
+          onPick={pickSpec}
+        />
+      );
+    }
+    return (
+      <ScrollBody>
+        <Grid columnCount={columnCount}>
+          {catalog.cableTypes.all.map(({ id, name }) => (
+            <OptionTile
+              key={id}
+              label={name}
+              isSelected={id === selectedTypeId}
+              onPress={() => setTypeId(id)}
+            >
+              <CableTypeArt cableTypeId={id} />
+            </OptionTile>
+          ))}
+        </Grid>
+        {addButton}
+      </ScrollBody>
+    );
+  }
 
   return (
     <Overlay title="Choose a cable" onClosed={onClosed}>
       {(close) => (
         <Panel title={title} onClose={close}>
-          <ListBody
-            // A new list starts at its top.
-            key={typeId}
-            toolbar={
-              <>
-                <SearchBar
-                  query={query}
-                  onChangeQuery={setQuery}
-                  placeholder="Search: 9451, Cat6, 12/2…"
-                />
-                {typeId && !isSearching ? (
-                  <HStack>
-                    <Button
-                      variant="text"
-                      icon={ChevronLeft}
-                      label="Cable types"
-                      onPress={() => setTypeId(null)}
-                    />
-                  </HStack>
-                ) : null}
-              </>
-            }
-            items={listCableChoices(catalog, typeId, query)}
-            rowGap={0}
-            listFooter={
-              <AddCableButton
-                cableTypeId={typeId}
-                initialName={query.trim()}
-                onAdded={(spec) => close(() => onPick(spec))}
+          <HStack gap="none" style={styles.toolbar}>
+            {typeId && !query ? (
+              <IconButton
+                icon={ChevronLeft}
+                label="Cable types"
+                onPress={() => setTypeId(null)}
+                style={styles.backButton}
               />
-            }
-            renderItem={({ id, heading, name, description, spec }) => (
-              <>
-                {heading ? <SectionHeading title={heading} /> : null}
-                <OptionRow
-                  label={name}
-                  description={description}
-                  isSelected={id === (spec ? selectedSpec?.id : selectedSpec?.cableTypeId)}
-                  onPress={() => (spec ? close(() => onPick(spec)) : setTypeId(id))}
-                />
-              </>
-            )}
-            emptyState={{
-              drawing: <IconDrawing icon={Cable} />,
-              title: isSearching ? 'Not in the catalogue' : 'No cables of this type yet',
-              message: 'Add your own cable, and it is offered in every project.',
-            }}
-          />
+            ) : null}
+            <VStack grow>
+              <SearchBar
+                query={searchText}
+                onChangeQuery={setSearchText}
+                placeholder="Search: 9451, Cat6, 12/2…"
+              />
+            </VStack>
+          </HStack>
+          {renderStep((spec) => close(() => onPick(spec)))}
         </Panel>
       )}
     </Overlay>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  backButton: { marginLeft: -SPACING.md },
+});

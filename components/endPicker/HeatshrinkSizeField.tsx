@@ -1,10 +1,11 @@
 import { groupBy } from 'es-toolkit';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { FieldMessage } from '@/components/ui/FieldMessage';
-import { VStack } from '@/components/ui/Stack';
+import { HStack, VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useLengthUnit } from '@/hooks/useProject';
@@ -13,7 +14,7 @@ import type { HeatshrinkSize } from '@/lib/cables/heatshrink';
 import { getSmallUnit } from '@/lib/units/length';
 import { SPACING } from '@/theme/metrics';
 
-const SIZES_BY_RANGE = groupBy(
+const SIZES_BY_GROUP_NAME = groupBy(
   HEATSHRINK_SIZES,
   ({ unit, ratio }) => `${unit === 'in' ? 'Inches' : 'Millimetres'}, ${ratio}:1`,
 );
@@ -32,40 +33,45 @@ export function HeatshrinkSizeField({
   onChange,
 }: HeatshrinkSizeFieldProps): ReactElement {
   const projectUnit = useLengthUnit();
-  const selectedSize = findHeatshrinkSize(value);
-  const usualSizes = listUsualSizes(selectedSize?.unit ?? getSmallUnit(projectUnit));
   const [isExpanded, setIsExpanded] = useState(false);
   // Text that spells a listed size stays in the field while it is being typed.
   const [typedText, setTypedText] = useState('');
-  const showsAllSizes =
-    isExpanded || (value !== '' && !usualSizes.some((size) => size === selectedSize));
-
-  function changeSize(size: string): void {
-    setIsExpanded(showsAllSizes);
-    onChange(size);
-  }
+  const selectedSize = findHeatshrinkSize(value);
+  const usualSizes = listUsualSizes(selectedSize?.unit ?? getSmallUnit(projectUnit));
+  const isUnusualSize = value !== '' && !usualSizes.some((size) => size === selectedSize);
 
   function renderChip(size: HeatshrinkSize): ReactElement {
+    function chooseSize(): void {
+      setIsExpanded(false);
+      onChange(size.name);
+    }
     return (
       <Chip
         key={size.name}
         label={size.shortName}
         isSelected={size === selectedSize}
-        onPress={() => changeSize(size.name)}
+        onPress={chooseSize}
       />
     );
   }
 
   return (
     <View>
-      <Text variant="caption" color="quiet">
-        {selectedSize ? `Size before shrinking: ${selectedSize.name}` : 'Size before shrinking'}
-      </Text>
-      {showsAllSizes ? (
-        <VStack style={{ paddingTop: SPACING.sm }}>
-          {Object.entries(SIZES_BY_RANGE).map(([rangeName, sizes]) => (
-            <View key={rangeName}>
-              <Text variant="label">{rangeName}</Text>
+      <HStack style={styles.header}>
+        <Text variant="caption" color="quiet" grow>
+          {selectedSize ? `Size before shrinking: ${selectedSize.name}` : 'Size before shrinking'}
+        </Text>
+        <Button
+          variant="text"
+          label={isExpanded ? 'Fewer sizes' : 'More sizes'}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      </HStack>
+      {isExpanded ? (
+        <VStack style={styles.allSizes}>
+          {Object.entries(SIZES_BY_GROUP_NAME).map(([groupName, sizes]) => (
+            <View key={groupName}>
+              <Text variant="label">{groupName}</Text>
               <ChipRow wrap>{sizes.map(renderChip)}</ChipRow>
             </View>
           ))}
@@ -76,17 +82,25 @@ export function HeatshrinkSizeField({
             value={!selectedSize || value === typedText ? value : ''}
             onChangeText={(text) => {
               setTypedText(text);
-              changeSize(text);
+              onChange(text);
             }}
           />
         </VStack>
       ) : (
         <ChipRow>
+          {isUnusualSize ? (
+            <Chip label={value} isSelected onPress={() => setIsExpanded(true)} />
+          ) : null}
           {usualSizes.map(renderChip)}
-          <Chip label="More sizes" onPress={() => setIsExpanded(true)} />
         </ChipRow>
       )}
       <FieldMessage error={error} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Offsets the space that the button's touch target adds around its text.
+  header: { marginVertical: -SPACING.sm, marginRight: -SPACING.sm },
+  allSizes: { paddingTop: SPACING.sm },
+});

@@ -1,4 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { once } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { FieldErrors } from 'react-hook-form';
@@ -63,10 +64,13 @@ export function useEndForm(
     onChange?.(isEndChosen(nextValues) ? nextValues : defaultValues);
   }
 
-  function finish(end: CableEnd): void {
-    onClose();
-    onDone?.(end);
-  }
+  // A second tap on Done must not apply the end again.
+  const [finishPicking] = useState(() =>
+    once((end: CableEnd) => {
+      onClose();
+      onDone?.(end);
+    }),
+  );
 
   return {
     values,
@@ -74,12 +78,13 @@ export function useEndForm(
     failedSubmitCount,
     patchValues,
     async submit() {
-      if (onDone) await handleSubmit(finish, () => setFailedSubmitCount((count) => count + 1))();
+      if (onDone)
+        await handleSubmit(finishPicking, () => setFailedSubmitCount((count) => count + 1))();
       else onClose();
     },
     submitEnd(end) {
       onChange?.(toEndValues(end, defaultHeatshrink));
-      finish(end);
+      finishPicking(end);
     },
   };
 }

@@ -25,7 +25,7 @@ const INCH_BORES: [string, number][] = [
   ['1/2', 1 / 2],
   ['3/4', 3 / 4],
   ['1', 1],
-  ['1 1/2', 1.5],
+  ['1½', 1.5],
   ['2', 2],
 ];
 const METRIC_2_TO_1_BORES = [1.2, 1.6, 2.4, 3.2, 4.8, 6.4, 9.5, 12.7, 19.1, 25.4, 38.1, 50.8];
@@ -51,7 +51,7 @@ const SIZES_BY_SPELLING = new Map(
   HEATSHRINK_SIZES.flatMap((size) => {
     // A bare "1" or "2" could be either unit.
     const spellings = /^\d+$/.test(size.shortName) ? [size.name] : [size.name, size.shortName];
-    return spellings.map((spelling) => [spelling, size] as const);
+    return spellings.map((spelling) => [normalizeNumberText(spelling), size] as const);
   }),
 );
 

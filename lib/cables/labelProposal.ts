@@ -1,10 +1,10 @@
-import { groupBy, memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import type { Catalog } from '@/lib/catalog/catalog';
 import { findCableTypeStandard } from '@/lib/standards/standards';
 import type { StandardsRows } from '@/lib/standards/standards';
 import { parseNumberedName } from '@/lib/text/numberedName';
 import type { CableRun } from './cable';
-import { createLabelAllocator, getSeriesKey } from './labels';
+import { createLabelAllocator, filterBySeries } from './labels';
 import { buildFirstLabel, getLabelScheme, matchesLabelScheme } from './labelScheme';
 
 /** For a cable type that has no prefix, in the catalog or in the project's standards. */
@@ -33,10 +33,6 @@ export function createLabelProposer(
 ): ProposeLabel {
   const scheme = getLabelScheme(standardsRows);
   const hasOwnScheme = Boolean(standardsRows.standards[0]?.labelScheme);
-  const cablesBySeries = groupBy(
-    cables.filter(({ label }) => parseNumberedName(label)),
-    ({ label }) => getSeriesKey(label),
-  );
 
   function canContinue({ label }: CableRun): boolean {
     return hasOwnScheme ? matchesLabelScheme(label, scheme) : parseNumberedName(label) !== null;
@@ -44,7 +40,7 @@ export function createLabelProposer(
 
   function findLastLabelWithPrefix(prefix: string): string {
     const firstLabel = buildFirstLabel(scheme, prefix);
-    return cablesBySeries[getSeriesKey(firstLabel)]?.findLast(canContinue)?.label ?? firstLabel;
+    return filterBySeries(cables, firstLabel).findLast(canContinue)?.label ?? firstLabel;
   }
 
   const findPrecedingLabel = memoize((cableTypeId: string | null): string | undefined => {
@@ -64,9 +60,7 @@ export function createLabelProposer(
     ({ precedingLabel, cableTypeId, quantity, numberEachPiece }: LabelRequest) => {
       const label = precedingLabel ?? findPrecedingLabel(cableTypeId);
       if (!label) return '';
-      // A label with no number continues in another series, "Lectern 2".
-      const relatedCables = parseNumberedName(label) ? cablesBySeries[getSeriesKey(label)] : cables;
-      return createLabelAllocator(relatedCables ?? [])({
+      return createLabelAllocator(cables)({
         label,
         quantity,
         numberEachPiece: numberEachPiece ?? matchesLabelScheme(label, scheme),

@@ -24,12 +24,6 @@ function toSeriesKey({ prefix, suffix }: NumberedName): string {
   return `${toNameKey(prefix)}\n${toNameKey(suffix)}`;
 }
 
-/** Returns a key that is equal for labels that differ only in their last number or in case. */
-export function getSeriesKey(label: string): string {
-  const name = parseNumberedName(label);
-  return name ? toSeriesKey(name) : toNameKey(label);
-}
-
 function getLabelRange(cable: LabelledCable): LabelRange {
   const name = parseNumberedName(cable.label);
   if (!name) return { seriesKey: toNameKey(cable.label), first: 0, last: 0 };
@@ -44,6 +38,15 @@ function getCachedLabelRange(cable: LabelledCable): LabelRange {
   const range = rangesByCable.get(cable) ?? getLabelRange(cable);
   rangesByCable.set(cable, range);
   return range;
+}
+
+/** Returns the cables whose label differs from `label` only in its last number or in case. */
+export function filterBySeries<Item extends LabelledCable>(
+  cables: readonly Item[],
+  label: string,
+): Item[] {
+  const { seriesKey } = getLabelRange({ label, quantity: 1, numberEachPiece: false });
+  return cables.filter((cable) => getCachedLabelRange(cable).seriesKey === seriesKey);
 }
 
 /** Returns each series' ranges in ascending order. */
@@ -137,7 +140,7 @@ export function createLabelAllocator(
   const freeRangesBySeries = new Map<string, NumberRange[]>();
 
   return function allocateLabel(cable): string {
-    const seriesKey = getSeriesKey(cable.label);
+    const { seriesKey } = getLabelRange(cable);
     const name = parseNumberedName(cable.label);
     if (!name) {
       if (takenKeys.has(seriesKey)) return allocateLabel({ ...cable, label: `${cable.label} 2` });

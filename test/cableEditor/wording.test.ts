@@ -60,7 +60,8 @@ test('"6/2" is 6 mm tubing that shrinks 3:1, not a fraction', () => {
 
 test.each([
   ['3/16"', '3/16 in'],
-  ['1½ inch', '1 1/2 in'],
+  ['1-1/2 inch', '1½ in'],
+  ['1½ in', '1½ in'],
   ['4,8mm', '4.8 mm'],
   ['2', '2'],
   [' 16/4 glue-lined ', '16/4 glue-lined'],
