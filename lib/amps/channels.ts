@@ -1,5 +1,6 @@
 import { groupBy } from 'es-toolkit';
 import type { Row, RowSets } from '@/lib/db/tables';
+import { compareNaturally } from '@/lib/text/naturalOrder';
 
 export type Amp = Row<'amps'>;
 export type Channel = Row<'ampChannels'>;
@@ -30,10 +31,14 @@ export function getEffectiveLoad(
   return channel.loadOhms ?? getTapLoad(channel);
 }
 
+/** Each amp's channels are in the natural order of their outputs. */
 export function listAmpsWithChannels({
   amps,
   ampChannels,
 }: RowSets<'amps' | 'ampChannels'>): AmpWithChannels[] {
-  const channelsByAmpId = groupBy(ampChannels, (channel) => channel.ampId);
+  const sortedChannels = [...ampChannels].sort((first, second) =>
+    compareNaturally(first.output, second.output),
+  );
+  const channelsByAmpId = groupBy(sortedChannels, (channel) => channel.ampId);
   return amps.map((amp) => ({ amp, channels: channelsByAmpId[amp.id] ?? [] }));
 }

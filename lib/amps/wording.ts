@@ -27,6 +27,11 @@ export function formatGain(gainDb: number): string {
   return `${gainDb > 0 ? '+' : '−'}${magnitude}`;
 }
 
+/** Describes "Output 1 · Main left". */
+export function describeChannel({ output, destination }: Channel): string {
+  return joinDetails(`Output ${output}`, destination);
+}
+
 /** The texts of a channel strip. A setting that is not entered is null. */
 export interface ChannelReadings {
   mode: string;

@@ -21,7 +21,7 @@ export function allowBlank<Output>(field: TextField<Output>): TextField<Output |
   return createOptionalTextField().pipe(field.nullable());
 }
 
-function createParsedField(parseText: (text: string) => ParseResult): TextField<number> {
+export function createParsedField(parseText: (text: string) => ParseResult): TextField<number> {
   return z.string().transform((text, context) => {
     const result = parseText(text);
     if (result.ok) return result.value;

@@ -3,6 +3,7 @@ CREATE TABLE `amp_channels` (
 	`projectId` text NOT NULL,
 	`ampId` text NOT NULL,
 	`output` text NOT NULL,
+	`destination` text,
 	`loadOhms` real,
 	`mode` text NOT NULL,
 	`gainDb` real,
@@ -519,6 +520,7 @@ CREATE TABLE `switch_ports` (
 	`vlan` integer,
 	`poe` integer NOT NULL,
 	`desc` text,
+	`sortOrder` integer NOT NULL,
 	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`switchId`) REFERENCES `switches`(`id`) ON UPDATE no action ON DELETE cascade
 );

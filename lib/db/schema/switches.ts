@@ -14,4 +14,6 @@ export const switchPorts = defineProjectTable('switch_ports', {
   vlan: integer(),
   poe: defineFlag(),
   desc: text(),
+  /** The order of creation. Ports are displayed in the natural order of `port`. */
+  sortOrder: integer().notNull(),
 });

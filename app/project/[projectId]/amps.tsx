@@ -1,0 +1,1 @@
+export { AmpsScreen as default } from '@/components/amps/AmpsScreen';
