@@ -62,13 +62,15 @@ export function describeColours({
 }
 
 /** Formats "Stage left to Rack", "Rack" within one room, "From Rack", "To Rack" or "". */
+export function describePlaces(fromName?: string, toName?: string): string {
+  if (fromName && toName) return fromName === toName ? fromName : `${fromName} to ${toName}`;
+  if (fromName) return `From ${fromName}`;
+  return toName ? `To ${toName}` : '';
+}
+
 export function describeFromTo(
   { fromRoomId, toRoomId }: Pick<Cable, 'fromRoomId' | 'toRoomId'>,
   rooms: readonly Room[],
 ): string {
-  const fromName = findRoomName(rooms, fromRoomId);
-  const toName = findRoomName(rooms, toRoomId);
-  if (fromName && toName) return fromRoomId === toRoomId ? fromName : `${fromName} to ${toName}`;
-  if (fromName) return `From ${fromName}`;
-  return toName ? `To ${toName}` : '';
+  return describePlaces(findRoomName(rooms, fromRoomId), findRoomName(rooms, toRoomId));
 }

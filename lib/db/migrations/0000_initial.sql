@@ -56,7 +56,7 @@ CREATE TABLE `cable_runs` (
 	`jacketColour` text NOT NULL,
 	`quantity` integer NOT NULL,
 	`lengthEach` integer NOT NULL,
-	`sortOrder` integer NOT NULL,
+	`sortOrder` real NOT NULL,
 	`fromRoomId` text,
 	`toRoomId` text,
 	`note` text,

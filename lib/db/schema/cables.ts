@@ -1,4 +1,4 @@
-import { integer, text } from 'drizzle-orm/sqlite-core';
+import { integer, real, text } from 'drizzle-orm/sqlite-core';
 import { defineFlag, defineProjectTable, defineReference } from './builders';
 import { cableSpecs, connectors } from './catalog';
 import { rooms } from './rooms';
@@ -29,7 +29,8 @@ export const cableRuns = defineProjectTable('cable_runs', {
   quantity: integer().notNull(),
   /** Micrometres. */
   lengthEach: integer().notNull(),
-  sortOrder: integer().notNull(),
+  /** Fractional, so that inserting between two rows rewrites no others. */
+  sortOrder: real().notNull(),
   fromRoomId: defineReference(rooms, 'set null'),
   toRoomId: defineReference(rooms, 'set null'),
   note: text(),
