@@ -17,7 +17,7 @@ export interface FilterContext {
   warningsByCableId: WarningsByCableId;
 }
 
-export interface FilterOption {
+interface FilterOption {
   id: string;
   name: string;
 }
@@ -58,7 +58,7 @@ const FACETS = {
   },
 } satisfies Record<string, Facet>;
 
-export type FacetKey = keyof typeof FACETS;
+type FacetKey = keyof typeof FACETS;
 
 /** The chosen option ids. A cable must match one option of each facet that has any chosen. */
 export type CableFilter = Record<FacetKey, readonly string[]>;

@@ -37,7 +37,7 @@ function LineText({ line, isPart }: { line: PartsLine; isPart?: boolean }): Reac
         </Text>
         <Text variant={isPart ? 'body' : 'total'}>{amount}</Text>
       </HStack>
-      <HStack wrap justify="flex-end" style={styles.captions}>
+      <HStack gap="none" wrap justify="flex-end">
         {detail ? (
           <Text variant="caption" color="quiet" style={styles.detail}>
             {detail}
@@ -77,8 +77,7 @@ export function PartsRow({ line }: { line: PartsLine }): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   row: { paddingVertical: 10, borderTopWidth: 1, borderTopColor: colors.well },
-  captions: { rowGap: 0 },
-  detail: { flexGrow: 1 },
+  detail: { flexGrow: 1, paddingRight: SPACING.sm },
   swatchPair: { width: SWATCH_SIZE, height: SWATCH_SIZE },
   secondSwatch: { position: 'absolute', right: 0, bottom: 0 },
 }));
