@@ -7,6 +7,7 @@ import Route from 'lucide-react-native/icons/route';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Server from 'lucide-react-native/icons/server';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import { countResults, formatProgress } from '@/lib/fat/results';
 import { countStandards } from '@/lib/standards/standards';
 import type { HubSection } from './SectionTile';
 
@@ -16,7 +17,12 @@ export const HUB_SECTIONS: readonly HubSection[] = [
   { title: 'Amps', icon: Volume2, path: 'amps', getCount: (data) => data.amps.length },
   { title: 'Endpoints', icon: Plug, path: 'endpoints', getCount: (data) => data.endpoints.length },
   { title: 'Switches', icon: Network, path: 'switches', getCount: (data) => data.switches.length },
-  { title: 'FAT', icon: ListChecks, path: 'fat', getCount: (data) => data.fatItems.length },
+  {
+    title: 'FAT',
+    icon: ListChecks,
+    path: 'fat',
+    getCount: (data) => formatProgress(countResults(data.fatItems)),
+  },
   {
     title: 'Notes',
     icon: NotebookPen,

@@ -197,11 +197,20 @@ CREATE TABLE `fat_devices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`projectId` text NOT NULL,
 	`name` text NOT NULL,
+	`gearId` text,
+	`ampId` text,
+	`switchId` text,
 	`sortOrder` integer NOT NULL,
-	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`gearId`) REFERENCES `gear`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`ampId`) REFERENCES `amps`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`switchId`) REFERENCES `switches`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
 CREATE INDEX `fat_devices_projectId` ON `fat_devices` (`projectId`);--> statement-breakpoint
+CREATE INDEX `fat_devices_gearId` ON `fat_devices` (`gearId`);--> statement-breakpoint
+CREATE INDEX `fat_devices_ampId` ON `fat_devices` (`ampId`);--> statement-breakpoint
+CREATE INDEX `fat_devices_switchId` ON `fat_devices` (`switchId`);--> statement-breakpoint
 CREATE TABLE `fat_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`projectId` text NOT NULL,
@@ -212,13 +221,21 @@ CREATE TABLE `fat_items` (
 	`result` text NOT NULL,
 	`note` text,
 	`testedAt` text,
+	`templateKey` text,
+	`routeId` text,
+	`ampChannelId` text,
+	`expectedValue` text,
 	`sortOrder` integer NOT NULL,
 	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
-	FOREIGN KEY (`fatDeviceId`) REFERENCES `fat_devices`(`id`) ON UPDATE no action ON DELETE cascade
+	FOREIGN KEY (`fatDeviceId`) REFERENCES `fat_devices`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`routeId`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`ampChannelId`) REFERENCES `amp_channels`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
 CREATE INDEX `fat_items_projectId` ON `fat_items` (`projectId`);--> statement-breakpoint
 CREATE INDEX `fat_items_fatDeviceId` ON `fat_items` (`fatDeviceId`);--> statement-breakpoint
+CREATE INDEX `fat_items_routeId` ON `fat_items` (`routeId`);--> statement-breakpoint
+CREATE INDEX `fat_items_ampChannelId` ON `fat_items` (`ampChannelId`);--> statement-breakpoint
 CREATE TABLE `saved_leads` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

@@ -1,0 +1,1 @@
+export { AddDevicesScreen as default } from '@/components/fat/AddDevicesScreen';

@@ -1,0 +1,1 @@
+export { FatScreen as default } from '@/components/fat/FatScreen';
