@@ -32,6 +32,8 @@ async function acquireTabLock(): Promise<void> {
 export async function openBrowserDatabase(): Promise<DatabaseConnection> {
   await acquireTabLock();
   const connection = await openDatabase();
+  // The browser's file system has no shared memory, so WAL works only under an exclusive lock.
+  await connection.runScript('PRAGMA locking_mode = EXCLUSIVE');
   const { isNewDatabase } = await prepareDatabase(connection);
   if (isNewDatabase) await seedDatabase(createSqliteRepository(connection, randomUUID));
   return withStorageFault(withIdleProbe(connection), () => devOptions.isStorageFull);

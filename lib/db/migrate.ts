@@ -3,6 +3,9 @@ import { runInTransaction } from './connection';
 import type { DatabaseConnection } from './connection';
 import bundledMigrations from './migrations/bundle.json';
 
+// The default 2 MB spills to disk in the middle of a write to a large project.
+const PAGE_CACHE_KIB = 16_384;
+
 async function readSchemaVersion(connection: DatabaseConnection): Promise<number> {
   const rows = await connection.runQuery('PRAGMA user_version', []);
   return Number(rows[0]?.[0]);
@@ -37,7 +40,9 @@ export async function prepareDatabase(
       'Your projects were saved by a newer version of Crimpsheet. Update the app to open them.',
     );
   }
-  await connection.runScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  await connection.runScript(
+    `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -${PAGE_CACHE_KIB}`,
+  );
   if (storedVersion < migrations.length)
     await applyMigrations(connection, migrations, storedVersion);
   await connection.runScript('PRAGMA foreign_keys = ON');

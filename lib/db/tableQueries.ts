@@ -1,9 +1,9 @@
-import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, getTableName, isNull, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
-import { chunk, mapValues, omit } from 'es-toolkit';
-import type { DatabaseConnection } from './connection';
+import { chunk, without } from 'es-toolkit';
+import type { DatabaseConnection, SqlValue } from './connection';
 import { TABLES } from './tables';
 import type { AnyRow, TableName } from './tables';
 
@@ -61,9 +61,37 @@ function decodeRows(table: TableName, valueLists: unknown[][]): AnyRow[] {
   });
 }
 
-function splitIntoBatches(table: TableName, rows: readonly AnyRow[]): AnyRow[][] {
-  const columnCount = Object.keys(getColumns(table)).length;
-  return chunk(rows, Math.floor(MAX_STATEMENT_PARAMETERS / columnCount));
+function encodeValue(column: SQLiteColumn, value: unknown): SqlValue {
+  return value === null || value === undefined
+    ? null
+    : (column.mapToDriverValue(value) as SqlValue);
+}
+
+/** Builds the statement directly, because Drizzle's builder allocates several objects per cell. */
+async function writeRows(
+  connection: DatabaseConnection,
+  table: TableName,
+  rows: readonly AnyRow[],
+  onConflict: 'fail' | 'update',
+): Promise<void> {
+  const columns = Object.values(getColumns(table));
+  const quotedNames = columns.map((column) => `"${column.name}"`);
+  const rowPlaceholder = `(${columns.map(() => '?').join()})`;
+  const assignments = without(quotedNames, '"id"').map((name) => `${name} = excluded.${name}`);
+  const conflictClause =
+    onConflict === 'update' ? `on conflict (id) do update set ${assignments.join()}` : '';
+
+  for (const batch of chunk(rows, Math.floor(MAX_STATEMENT_PARAMETERS / columns.length))) {
+    const parameters: SqlValue[] = [];
+    for (const row of batch) {
+      for (const column of columns) parameters.push(encodeValue(column, row[column.name]));
+    }
+    const placeholders = batch.map(() => rowPlaceholder).join();
+    await connection.runQuery(
+      `insert into "${getTableName(getTable(table))}" (${quotedNames.join()}) values ${placeholders} ${conflictClause}`,
+      parameters,
+    );
+  }
 }
 
 export function createTableQueries(connection: DatabaseConnection): TableQueries {
@@ -93,24 +121,9 @@ export function createTableQueries(connection: DatabaseConnection): TableQueries
       return result?.value ?? null;
     },
 
-    async insertRows(table, rows) {
-      for (const batch of splitIntoBatches(table, rows)) {
-        await database.insert(getTable(table)).values(batch);
-      }
-    },
+    insertRows: (table, rows) => writeRows(connection, table, rows, 'fail'),
 
-    async replaceRows(table, rows) {
-      const set = mapValues(
-        omit(getColumns(table), ['id']),
-        (column) => sql`excluded.${sql.identifier(column.name)}`,
-      );
-      for (const batch of splitIntoBatches(table, rows)) {
-        await database
-          .insert(getTable(table))
-          .values(batch)
-          .onConflictDoUpdate({ target: getColumn(table, 'id'), set });
-      }
-    },
+    replaceRows: (table, rows) => writeRows(connection, table, rows, 'update'),
 
     async deleteRows(table, filter) {
       await database.delete(getTable(table)).where(buildCondition(table, filter));
