@@ -44,7 +44,7 @@ export function CablesPane({
 
   const actions = (
     <>
-      {menuItems.length > 0 ? <IconButton icon={Ellipsis} label="More" onPress={openMenu} /> : null}
+      <IconButton icon={Ellipsis} label="More" onPress={openMenu} />
       {view === 'bench' ? null : <IconButton icon={Plus} label="Add cable" onPress={addCable} />}
     </>
   );
