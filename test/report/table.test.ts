@@ -22,6 +22,11 @@ test('the total shares a block with the last row', () => {
   expect(listBlockTexts(table)).toEqual(['Name a', 'b Total 2']);
 });
 
+test('an unbroken group is one block', () => {
+  const groups = [{ title: 'Stage', rows: createRows('a', 'b'), isUnbroken: true }];
+  expect(listBlockTexts(renderTable({ columns, groups }))).toEqual(['Stage Name a b']);
+});
+
 test('an empty group is left out', () => {
   const groups = [
     { title: 'Empty', rows: [] },

@@ -24,6 +24,8 @@ interface Band {
 
 export interface TableGroup extends Band {
   rows: readonly TableRow[];
+  /** Keeps a short group on one page. */
+  isUnbroken?: boolean;
 }
 
 type Table = ({ rows: readonly TableRow[] } | { groups: readonly TableGroup[] }) & {
@@ -96,15 +98,19 @@ export function renderTable(table: Table): Blocks {
     columns.some(({ title }) => title) &&
     keepWithNext(html`<div class="row head ${columnClass}">${titles}</div>`);
 
-  const blocks = flattenBlocks([
-    hasSingleHead && head,
-    groups.map((group) => [
+  function renderGroup(group: TableGroup): Blocks {
+    const groupBlocks = [
       group.title ? keepWithNext(renderBand(group)) : null,
       group.rows.map((row, index) => [
         !hasSingleHead && index % ROWS_PER_HEAD === 0 && head,
         renderRow(row, columns, columnClass),
       ]),
-    ]),
-  ]);
+    ];
+    return group.isUnbroken
+      ? html`<div class="keep">${flattenBlocks(groupBlocks)}</div>`
+      : groupBlocks;
+  }
+
+  const blocks = [hasSingleHead && head, groups.map(renderGroup)];
   return total ? keepWithPrevious(blocks, renderBand(total, 'total')) : blocks;
 }

@@ -37,10 +37,9 @@ const COLUMNS: TableColumn[] = [
   { title: 'Cut · Lbl · A · B · Test', width: 21 },
 ];
 
-// One path and one text run: five separate boxes a row make a long list print a third slower.
+// One path: five separate boxes a row make a long list print a third slower.
 const STEP_BOXES = html`<svg class="cables-steps">
   <path d="M.5.5${'h14v14h-14zm20 0'.repeat(5)}" />
-  <text x="5 25.5 45 65 85" y="10">CLABT</text>
 </svg>`;
 
 const renderAlert = (text: string): Html => html`<small class="cables-alert">${text}</small>`;
@@ -103,8 +102,7 @@ function hasInchHeatshrink({ endA, endB }: Cable): boolean {
 export const cablesSection: SectionRenderer = {
   css: `
 .cables-cut { font-size: 17px; line-height: 22px; }
-.cables-steps { width: 96px; height: 16px; font-size: 7px; fill: #999; }
-.cables-steps path { fill: none; stroke: #111; }
+.cables-steps { width: 96px; height: 16px; fill: none; stroke: #111; }
 .cables-alert { font-weight: 700; color: #111; }
 `,
 

@@ -20,6 +20,7 @@ import type { SectionRenderer } from '../section';
 
 const DRAWING_WIDTH = 60;
 const PINOUTS_PER_ROW = 2;
+const MAX_UNBROKEN_ROW_COUNT = 10;
 
 const COLUMNS: TableColumn[] = [
   { title: 'Part', width: 8 },
@@ -81,11 +82,11 @@ export const partsSection: SectionRenderer = {
     const reelText =
       options.reelLength && `, from ${formatLength(options.reelLength, options.unit)} reels`;
     const titleSuffixes: Record<string, Content> = { cable: reelText, heatshrink: ' cut list' };
-    const groups = buildPartsList(cables, catalog, options).map(({ id, title, total, lines }) => ({
-      title: [title, titleSuffixes[id]],
-      detail: total,
-      rows: lines.flatMap((line) => buildRows(line, catalog)),
-    }));
+    const groups = buildPartsList(cables, catalog, options).map(({ id, title, total, lines }) => {
+      const rows = lines.flatMap((line) => buildRows(line, catalog));
+      const isUnbroken = rows.length <= MAX_UNBROKEN_ROW_COUNT;
+      return { title: [title, titleSuffixes[id]], detail: total, rows, isUnbroken };
+    });
     const builtCables = cables.filter((cable) => !cable.bought);
     // Cards of similar height share a row.
     const pinouts = sortBy(listPinouts(builtCables, catalog), [({ rows }) => -rows.length]);
