@@ -11,7 +11,7 @@ import {
 } from '../support/app';
 import { exportPdf } from '../support/pdf';
 import { addGear, expectFigure, listGearNames } from '../support/rack';
-import { openEmptySection, openSampleSection } from '../support/sections';
+import { openEmptySection, openSampleSection, reloadSection } from '../support/sections';
 import { expect, test } from '../support/test';
 
 async function expectTopGear(page, expectedNames: string[]) {
@@ -58,7 +58,7 @@ test('gear is added, edited, reloaded, printed, deleted and restored', async ({ 
   await pressButton(page, 'Save');
   await expect(findHeading(page, 'Rack plan')).toBeVisible();
 
-  await reloadApp(page);
+  await reloadSection(page, 'Rack');
   await expect(findCard(page, 'Amp <mains>')).toContainText('16½ in · C13 · 7.5 A');
 
   const pdf = await exportPdf(page, { sections: ['Rack plan'] });

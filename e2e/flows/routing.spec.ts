@@ -10,10 +10,9 @@ import {
   pressOption,
   pressRowMenuItem,
   pressTab,
-  reloadApp,
 } from '../support/app';
 import { exportPdf } from '../support/pdf';
-import { openEmptySection, openSampleSection } from '../support/sections';
+import { openEmptySection, openSampleSection, reloadSection } from '../support/sections';
 import { expect, test } from '../support/test';
 
 async function fillRoute(page, source: string, destination: string, signal: string) {
@@ -33,7 +32,7 @@ test('a route is added, edited, reloaded, printed, deleted and restored', async 
   await pressButton(page, 'Save');
   await expect(findHeading(page, 'Routing')).toBeVisible();
 
-  await reloadApp(page);
+  await reloadSection(page, 'Routing');
   await expect(findCard(page, 'Sub amp')).toContainText('Channels 1 & 2');
 
   await pressButton(page, 'Back');
