@@ -14,7 +14,7 @@ import { renderFigures, renderHeading, renderNotice } from '../../parts/text';
 import { describeAnswer } from './printContext';
 import type { PrintContext } from './printContext';
 
-const MODE_TEXTS = { quick: 'Only the core questions were asked.', full: '' };
+const MODE_TEXTS = { quick: 'It covers the core questions.', full: '' };
 
 function renderScope({ settings: { mode } }: Survey, owner: Owner | undefined): Blocks {
   return html`<p class="prose">
@@ -98,8 +98,8 @@ export function renderSummary(context: PrintContext, owner?: Owner): Blocks {
       renderHeading(NOT_CHECKED_TEXT),
       renderTable({
         columns: [
-          { title: '', width: 1 },
-          { title: '', width: 1 },
+          { title: '', width: 3 },
+          { title: '', width: 2 },
         ],
         rows: [...listSafetyRows(context), ...listCoverageRows(survey)],
       }),
