@@ -13,7 +13,8 @@ import { Text } from '@/components/ui/Text';
 import { useOverlays } from '@/hooks/useOverlays';
 import { createStylesHook } from '@/hooks/useTheme';
 import { useWrite } from '@/hooks/useWrite';
-import type { AmpWithChannels, Channel } from '@/lib/amps/channels';
+import type { AmpWithChannels } from '@/lib/amps/channels';
+import { getStripColumnCount } from '@/lib/amps/stripColumns';
 import { describeChannelTotals } from '@/lib/amps/wording';
 import { addChannels, CHANNEL_BATCH_SIZES } from '@/lib/amps/writeAmps';
 import { duplicateNamedRow } from '@/lib/projects/duplicateNamedRow';
@@ -27,16 +28,6 @@ const AMP_ROWS: ChildRowConfig<'amps'> = {
   getName: (amp) => amp.name,
   duplicate: (transaction, amp) => duplicateNamedRow(transaction, 'amps', amp),
 };
-
-const FOUR_COLUMN_MIN_WIDTH = 360;
-const FOUR_COLUMN_MAX_OUTPUT_LENGTH = 4;
-
-function getColumnCount(channels: readonly Channel[], windowWidth: number): number {
-  const hasShortOutputs = channels.every(
-    ({ output }) => output.length <= FOUR_COLUMN_MAX_OUTPUT_LENGTH,
-  );
-  return channels.length > 2 && hasShortOutputs && windowWidth >= FOUR_COLUMN_MIN_WIDTH ? 4 : 2;
-}
 
 export const AmpCard = memo(function AmpCard({ amp, channels }: AmpWithChannels): ReactElement {
   const styles = useStyles();
@@ -75,7 +66,7 @@ export const AmpCard = memo(function AmpCard({ amp, channels }: AmpWithChannels)
         </Text>
       </RowCard>
       <View style={styles.strips}>
-        <Grid columnCount={getColumnCount(channels, width)}>
+        <Grid columnCount={getStripColumnCount(channels, width)}>
           {channels.map((channel) => (
             <ChannelStrip key={channel.id} channel={channel} />
           ))}

@@ -67,9 +67,9 @@ export const ChannelStrip = memo(function ChannelStrip({
         </Text>
         <VStack gap="xs" align="center" style={[styles.fill, styles.settings]}>
           <GainDial gainDb={channel.gainDb} />
-          <Reading text={gain} placeholder="– dB" />
+          <Reading text={gain} placeholder="Set gain" />
           <View style={styles.divider} />
-          <Reading text={load} placeholder="– Ω" />
+          <Reading text={load} placeholder="Set load" />
           <Badge label={mode} tone={MODE_TONES[channel.mode]} />
           {taps ? (
             <Text variant="caption" color="quiet" align="center">

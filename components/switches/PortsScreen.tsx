@@ -40,7 +40,7 @@ export function PortsScreen({ plan }: { plan: SwitchPlan }): ReactElement {
             <Text variant="label" color="quiet">
               Programming notes
             </Text>
-            <Text color={programmingNotes ? 'ink' : 'accent'}>
+            <Text color={programmingNotes ? 'ink' : 'accent'} numberOfLines={8}>
               {programmingNotes || 'Add notes'}
             </Text>
           </Card>

@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Network from 'lucide-react-native/icons/network';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
@@ -5,6 +6,7 @@ import { useChildRowActions } from '@/components/projects/useChildRowActions';
 import type { ChildRowConfig } from '@/components/projects/useChildRowActions';
 import { Icon } from '@/components/ui/Icon';
 import { RowCard } from '@/components/ui/RowCard';
+import { HStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useOpenProjectScreen } from '@/hooks/useOpenProjectScreen';
 import type { SwitchPlan } from '@/lib/switches/switchPlans';
@@ -40,6 +42,12 @@ export const SwitchCard = memo(function SwitchCard({ plan }: { plan: SwitchPlan 
           {networkSwitch.programmingNotes}
         </Text>
       ) : null}
+      <HStack gap="xs" justify="flex-end">
+        <Text variant="label" color="accent">
+          Port list
+        </Text>
+        <Icon icon={ChevronRight} size={16} color="accent" />
+      </HStack>
     </RowCard>
   );
 });

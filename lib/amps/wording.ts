@@ -33,7 +33,7 @@ export function describeChannel({ output, destination }: Channel): string {
 }
 
 /** The texts of a channel strip. A setting that is not entered is null. */
-export interface ChannelReadings {
+interface ChannelReadings {
   mode: string;
   load: string | null;
   taps: string | null;

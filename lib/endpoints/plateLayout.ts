@@ -66,7 +66,7 @@ function traceOutline(width: number, height: number, radius: number): string {
   ].join('');
 }
 
-/** Lays out one face per connector, in rows of equal length. Without any, the plate is a blank. */
+/** Lays out one face per connector, in balanced rows. Without any, the plate is a blank. */
 export function layOutPlate(
   kind: EndpointKind,
   pickedConnectors: readonly PickedConnector[],

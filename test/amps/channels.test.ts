@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { createChannelFormSchema, describeTypedTaps } from '@/lib/amps/ampForms';
 import { getEffectiveLoad, listAmpsWithChannels } from '@/lib/amps/channels';
 import { parseTaps } from '@/lib/amps/parseTaps';
+import { getStripColumnCount } from '@/lib/amps/stripColumns';
 import { formatGain, formatOhms } from '@/lib/amps/wording';
 import { addChannels, duplicateChannel } from '@/lib/amps/writeAmps';
 import { getFormErrors } from '../support/formErrors';
@@ -141,6 +142,17 @@ describe('writes', () => {
     );
     expect(channels[2]).toMatchObject({ output: '3', gainDb: -6 });
   });
+});
+
+test.each([
+  [{ destination: 'Main right', gainDb: -12 }, 390, 4],
+  [{ destination: 'Main right' }, 320, 2],
+  [{ destination: 'Loudspeakers' }, 390, 2],
+  [{ gainDb: -10.5 }, 390, 2],
+  [{ destination: 'Loudspeakers' }, 768, 4],
+])('strips with %j at width %d take %d columns', (values, windowWidth, expected) => {
+  const channels = ['1', '2', '3', '4'].map((output) => ({ ...BLANK_CHANNEL, output, ...values }));
+  expect(getStripColumnCount(channels, windowWidth)).toBe(expected);
 });
 
 describe('report', () => {

@@ -88,6 +88,13 @@ test('the map has a block for each bank and each 24 ports', () => {
   ]);
 });
 
+test('a deleted port leaves a gap in the map', () => {
+  const listPositions = (names) =>
+    layOutPortMap(createPorts(names))[0].cells.map(({ centreX, jack }) => [centreX, jack.labelY]);
+  const [first, second, , fourth] = listPositions(['1', '2', '3', '4']);
+  expect(listPositions(['1', '2', '4'])).toEqual([first, second, fourth]);
+});
+
 test('a duplicated switch keeps its ports but not its address', async () => {
   const data = createSwitchJob({ mgmtIp: '10.0.0.2', ports: [{ port: '1', vlan: 10 }] });
   const { repository } = await openMemoryRepository(data);

@@ -55,7 +55,7 @@ function addSwitch(
 export const switchSamples: SectionSamples = {
   church(job) {
     const programmingNotes =
-      'VLAN 10 and 11 are Dante, 20 is video and 99 is control.\nEnergy-efficient Ethernet off. IGMP snooping on, with this switch as querier.';
+      'VLANs 10 and 11 are Dante, 20 is video and 99 is control.\nEnergy-efficient Ethernet off. IGMP snooping on, with this switch as querier.';
     addSwitch(
       job,
       { name: 'Network switch', mgmtIp: '192.168.99.2', programmingNotes },

@@ -15,7 +15,7 @@ import type { SectionRenderer } from '../section';
 const PLATE_SCALE = 0.8;
 
 // `max-height` keeps the row of a very large plate within one page.
-const ENDPOINTS_CSS = '.endpoints-plate { max-height: 600px; }';
+const ENDPOINTS_CSS = '.endpoints-plate { height: auto; max-height: 600px; }';
 
 function renderPlate({ width, height, outline, details, faces }: PlateLayout): Html {
   const faceGroups = faces.map(

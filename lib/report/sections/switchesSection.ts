@@ -6,26 +6,34 @@ import {
   PORT_LABEL_FONT_SIZE,
 } from '@/lib/switches/portMap';
 import type { PortBlock, PortCell } from '@/lib/switches/portMap';
+import { listPortNames } from '@/lib/switches/portNames';
 import { listSwitchPlans } from '@/lib/switches/switchPlans';
 import type { Port, SwitchPlan } from '@/lib/switches/switchPlans';
 import type { VlanColours } from '@/lib/switches/vlans';
-import { describeAddressConflict, describePortTotals } from '@/lib/switches/wording';
+import {
+  describeAddressConflict,
+  describePortNames,
+  describePortTotals,
+} from '@/lib/switches/wording';
 import type { Blocks } from '../blocks';
-import { keepWithNext } from '../blocks';
+import { flattenBlocks, keepWithNext } from '../blocks';
 import { html } from '../html';
 import type { Html } from '../html';
 import { renderTable } from '../parts/table';
 import { renderHeading, renderNotice, renderProse } from '../parts/text';
 import type { SectionRenderer } from '../section';
 
-const BLOCKS_PER_ROW = 2;
+/** Enough for 48 ports and their uplinks. */
+const BLOCKS_PER_ROW = 3;
+const PORTS_PER_LIST = 24;
 
 const SWITCHES_CSS = `
 .switches-panel { display: flex; align-items: flex-end; justify-content: center; gap: 12px; margin-bottom: 4px; padding: 8px; border: 1px solid #111; border-radius: 6px; }
 .switches-panel > div { min-width: 0; }
 .switches-panel svg { width: 100%; fill: #111; text-anchor: middle; }
 .switches-key { display: flex; justify-content: space-between; padding-bottom: 4px; }
-.switches-notes { display: block; padding-top: 6px; }
+.switches-list { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 20px; padding-bottom: 6px; }
+.switches-label { display: block; padding-top: 8px; }
 `;
 
 /** A row that is too wide at this scale shrinks to fit the page. */
@@ -68,15 +76,26 @@ function renderPortMap({ ports, vlanColours }: SwitchPlan): Blocks {
 function renderPortTable(ports: readonly Port[]): Blocks {
   return renderTable({
     columns: [
-      { title: 'Port', width: 1.4 },
-      { title: 'VLAN', width: 1 },
-      { title: 'PoE', width: 1 },
-      { title: 'Description', width: 6 },
+      { title: 'Port', width: 2 },
+      { title: 'VLAN', width: 1.1 },
+      { title: 'PoE', width: 0.9 },
+      { title: 'Description', width: 4.4 },
     ],
     rows: ports.map(({ port, vlan, poe, desc }) => ({
       cells: [html`<span class="mono">${port}</span>`, vlan, poe && 'PoE', desc],
     })),
   });
+}
+
+/** Two tables side by side, so that a 24-port switch takes less than a page. */
+function renderPortList(switchName: string, ports: readonly Port[]): Html {
+  const halves = chunk(ports, Math.ceil(ports.length / 2)).map(
+    (half) => html`<div>${flattenBlocks(renderPortTable(half))}</div>`,
+  );
+  return html`<div class="keep">
+    <b class="switches-label">${switchName}, ${describePortNames(listPortNames(ports))}</b>
+    <div class="switches-list">${halves}</div>
+  </div>`;
 }
 
 function renderSwitch(plan: SwitchPlan): Blocks {
@@ -88,10 +107,10 @@ function renderSwitch(plan: SwitchPlan): Blocks {
     plan.conflictingSwitch &&
       renderNotice({ message: describeAddressConflict(plan.conflictingSwitch) }),
     notes.length > 0 && [
-      keepWithNext(html`<b class="switches-notes">Programming notes</b>`),
+      keepWithNext(html`<b class="switches-label">Programming notes</b>`),
       notes,
     ],
-    renderPortTable(plan.ports),
+    chunk(plan.ports, PORTS_PER_LIST).map((ports) => renderPortList(name, ports)),
   ];
 }
 
