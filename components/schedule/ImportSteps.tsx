@@ -20,12 +20,18 @@ export function ImportSteps({ source }: { source: ScheduleSource }): ReactElemen
   const [step, setStep] = useState<ImportStep>(() =>
     isLayoutUncertain(session.columns, session.layout) ? 'columns' : stepAfterColumns,
   );
+  const [isLeaving, setIsLeaving] = useState(false);
 
-  const disableLeaveGuard = usePreventRemove(session.isDirty, ({ repeat }) =>
+  function leaveScreen(navigate: () => void): void {
+    setIsLeaving(true);
+    navigate();
+  }
+
+  const disableLeaveGuard = usePreventRemove(session.isDirty && !isLeaving, ({ repeat }) =>
     showDialog({
-      title: 'Discard this import?',
-      message: 'No cables have been added, and your answers are not kept.',
-      actions: [{ label: 'Discard', isDestructive: true, onPress: repeat }],
+      title: 'Leave this import?',
+      message: 'Your answers and column choices are not kept.',
+      actions: [{ label: 'Leave', isDestructive: true, onPress: () => leaveScreen(repeat) }],
       cancelLabel: 'Keep going',
     }),
   );
@@ -33,7 +39,7 @@ export function ImportSteps({ source }: { source: ScheduleSource }): ReactElemen
   function leaveAfterImport(): void {
     disableLeaveGuard();
     // The user may have left during a long write.
-    if (navigation.isFocused()) navigateBack();
+    if (navigation.isFocused()) leaveScreen(navigateBack);
   }
 
   const frame = { sourceName: source.name, session, step, onChangeStep: setStep };

@@ -60,7 +60,7 @@ test('european.csv gives 9 cables and 56 m, without its total', async ({ page })
   await openImport(page, 'm');
   await chooseSchedule(page, 'european.csv');
   await answerQuestions(page, {
-    '“mic”': 'Microphone · Star quad',
+    '“mic”': /^Star quad/,
     '“1/4" TRS”': '1/4 in TRS male',
   });
   await pressButton(page, 'Review cables');
@@ -112,13 +112,13 @@ test('mixed-units.tsv gives 35.5 ft, and =A3 stays text through a saved file', a
   await expectListTotal(page, '10 cables · 71 ft');
 });
 
-test('a list that was saved and edited replaces its own cables', async ({ page }) => {
+test('a list that was saved and edited updates its own cables', async ({ page }) => {
   await openSampleCables(page);
   const text = await saveScheduleText(page);
   await pressCablesMenuItem(page, 'Import');
   await chooseSchedule(page, 'edited.csv', text.replace(',8,60,', ',8,65,'));
   await pressButton(page, 'Import 114 cables');
-  await pressButton(page, 'Replace them');
+  await pressButton(page, 'Update them');
   await expectListTotal(page, '114 cables · 5,982 ft');
 });
 
@@ -167,6 +167,6 @@ test('closing an answered import asks first', async ({ page }) => {
   await openImport(page);
   await reviewMixedUnits(page);
   await pressButton(page, 'Close');
-  await pressButton(findOverlay(page), 'Discard');
+  await pressButton(findOverlay(page), 'Leave');
   await expect(findHeading(page, 'No cables yet')).toBeVisible();
 });

@@ -61,7 +61,7 @@ export const SCHEDULE_SCREENS: ScreenEntry[] = [
     name: 'schedule-questions-names',
     async open(page) {
       await openFixture(page, 'european.csv', 'Questions');
-      await pressOption(page, 'Microphone · Star quad');
+      await pressOption(page, /^Star quad/);
     },
   },
   { name: 'schedule-questions-numbers', open: openPastedQuestions },
@@ -83,7 +83,7 @@ export const SCHEDULE_SCREENS: ScreenEntry[] = [
     },
   },
   {
-    name: 'schedule-replace',
+    name: 'schedule-update',
     async open(page) {
       await openSampleCables(page);
       await pressCablesMenuItem(page, 'Import');

@@ -57,8 +57,8 @@ export async function answerQuestions(page: Page, optionsByTitle: Record<string,
 export async function reviewMixedUnits(page: Page) {
   await chooseSchedule(page, 'mixed-units.tsv');
   await answerQuestions(page, {
-    '“Mic”': 'Microphone · Star quad',
-    '“Instrument”': /^Instrument/,
+    '“Mic”': /^Star quad/,
+    '“Instrument”': /^1-core/,
     '“1/4" TS”': '1/4 in TS male',
   });
   await pressButton(page, 'Review cables');

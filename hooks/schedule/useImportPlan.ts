@@ -10,20 +10,21 @@ import { summarizePlan } from '@/lib/schedule/planSummary';
 import type { PlanSummary } from '@/lib/schedule/planSummary';
 import { describeListedLabels } from '@/lib/schedule/wording';
 import { writeImport } from '@/lib/schedule/writeImport';
-import type { LabelMatches } from '@/lib/schedule/writeImport';
+import type { ImportUpdates } from '@/lib/schedule/writeImport';
 import { formatCount } from '@/lib/text/phrases';
 import type { ImportSession } from './useImportSession';
 
 interface PlannedImport {
   plan: ImportPlan;
   summary: PlanSummary;
-  isImporting: boolean;
+  /** Null until the import starts. */
+  importedPercent: number | null;
   /** Imports, after asking what to do with any labels that the list already has. */
   requestImport(): void;
 }
 
 export function useImportPlan(
-  { schedule, answers, defaults }: ImportSession,
+  { layout, schedule, answers, defaults }: ImportSession,
   onImported: () => void,
 ): PlannedImport {
   const project = useProject();
@@ -40,21 +41,22 @@ export function useImportPlan(
     [schedule, answers, defaults, context],
   );
   const summary = useMemo(() => summarizePlan(plan, context), [plan, context]);
-  const [isImporting, setIsImporting] = useState(false);
+  const [importedPercent, setImportedPercent] = useState<number | null>(null);
   // A ref as well, because a second tap can arrive before the state has rendered.
   const isImportingRef = useRef(false);
 
-  async function importCables(replacedCables?: LabelMatches): Promise<void> {
+  async function importCables(updates?: ImportUpdates): Promise<void> {
     if (isImportingRef.current) return;
     isImportingRef.current = true;
-    setIsImporting(true);
+    setImportedPercent(0);
+    const onProgress = (fraction: number): void => setImportedPercent(Math.floor(fraction * 100));
     const isCommitted = await write(
-      (transaction) => writeImport(transaction, project.id, plan.cables, replacedCables),
+      (transaction) => writeImport(transaction, project.id, plan.cables, { updates, onProgress }),
       { undoMessage: `Imported ${formatCount(summary.pieceCount, 'cable')}` },
     );
     if (isCommitted) return onImported();
     isImportingRef.current = false;
-    setIsImporting(false);
+    setImportedPercent(null);
   }
 
   function askAboutLabels(): void {
@@ -62,14 +64,14 @@ export function useImportPlan(
     showDialog({
       title: describeListedLabels(labelMatches.size),
       message:
-        'Replacing makes those cables exactly as the review shows them. They keep their place, routes and bench progress.',
+        'Updating changes only what this schedule has columns for. Those cables keep everything else, bench progress included.',
       actions: [
-        { label: 'Replace them', onPress: () => importCables(labelMatches) },
+        { label: 'Update them', onPress: () => importCables({ labelMatches, layout }) },
         { label: 'Add as new cables', onPress: () => importCables() },
       ],
     });
   }
 
   const requestImport = summary.labelMatches.size > 0 ? askAboutLabels : () => importCables();
-  return { plan, summary, isImporting, requestImport };
+  return { plan, summary, importedPercent, requestImport };
 }

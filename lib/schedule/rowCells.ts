@@ -15,6 +15,7 @@ import { findNamedUnit } from './headings';
 import { splitRecords } from './layout';
 import type { ScheduleLayout } from './layout';
 import type { ScheduleRecord, ScheduleTable } from './table';
+import { truncateText } from './wording';
 
 /** The cells of a row that can raise a question. Rows with the same text share one reading. */
 export interface RowReadings {
@@ -52,7 +53,9 @@ export function createTextAccessor(
   return (record) => (field) => {
     if (field === 'note' && noteIndexes.length > 1) return joinNotes(record);
     const index = indexesByField.get(field);
-    return index === undefined ? '' : readCellText(record.cells[index]);
+    const text = index === undefined ? '' : readCellText(record.cells[index]);
+    // A truncated number is unreadable, and the number patterns are quadratic in its length.
+    return field === 'length' || field === 'quantity' ? truncateText(text) : text;
   };
 }
 

@@ -35,7 +35,7 @@ function describeMissingValue({ kind, endKey }: Pick<CellQuestion, 'kind' | 'end
 
 const QUESTION_OPENINGS: Record<QuestionKind, string> = {
   length: 'How long is',
-  unit: 'In which unit is',
+  unit: 'In which unit is the length',
   number: 'Which number is',
   cable: 'Which cable is',
   end: 'Which end is',

@@ -41,6 +41,9 @@ describe('labels', () => {
 describe('ends', () => {
   test.each([
     ['2 x phono M', '2 × RCA male'],
+    ['Female XLR chassis', 'XLR 3 female panel'],
+    ['MXLR', 'XLR 3 male'],
+    ['NL4FX', 'speakON NL4'],
     ['1 FERRULE 16AWG', '1 ferrule, 16 AWG'],
     [
       'Phoenix 3,81 3-pole with 3 ferrules, 22 AWG',
@@ -144,6 +147,16 @@ describe('suggestions', () => {
       'BNC 50 Ω male',
       'BNC 50 Ω female',
     ]);
+  });
+
+  test.each([
+    ['RCA plug', 'RCA male'],
+    ['Speakon', 'speakON NL4'],
+    ['1/4" jack', '1/4 in TRS male'],
+  ])('"%s" offers %s', (text, expectedEnd) => {
+    expect(suggestEnds(text, catalog).map((end) => describeEnd(end, catalog))).toContain(
+      expectedEnd,
+    );
   });
 
   test('a cable type offers its generic cables', () => {

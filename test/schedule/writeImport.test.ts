@@ -15,10 +15,8 @@ async function openProject(data = createTestJob().data) {
   return {
     repository,
     loadRows: () => loadProjectTables(repository, projectId, Object.keys(NO_ROWS)),
-    importCables: (cables, replacedCables) =>
-      repository.write((transaction) =>
-        writeImport(transaction, projectId, cables, replacedCables),
-      ),
+    importCables: (cables, updates) =>
+      repository.write((transaction) => writeImport(transaction, projectId, cables, { updates })),
   };
 }
 
@@ -31,6 +29,14 @@ test('a place is created once, however it is spelled', async () => {
   const { rooms, cableRuns } = await loadRows();
   expect(rooms).toMatchObject([{ name: 'Bühne', surveyed: false }]);
   expect(cableRuns).toMatchObject([{ fromRoomId: rooms[0].id, toRoomId: rooms[0].id }]);
+});
+
+test('rows keep their order across batches', async () => {
+  const { importCables, loadRows } = await openProject();
+  const labels = Array.from({ length: 600 }, (_, index) => `A${index}`);
+  const rows = labels.map((label) => `${label},Cat6,1,5,RJ45,RJ45`);
+  await importCables((await planText([HEADER, ...rows].join('\n'))).cables);
+  expect((await loadRows()).cableRuns.map(({ label }) => label)).toEqual(labels);
 });
 
 test('Undo removes the cables and their new places', async () => {
@@ -49,20 +55,34 @@ test('a failure at the last row leaves nothing behind', async () => {
   expect(await loadRows()).toEqual(NO_ROWS);
 });
 
-test('replacing from an edited file changes only what was edited', async () => {
+test('updating from an edited file changes only what was edited', async () => {
   const { importCables, loadRows } = await openProject(loadSampleJob('church').data);
   const storedRows = await loadRows();
   const storedCables = joinCableRows(storedRows);
   const text = await formatSchedule(storedCables, { catalog, rooms: storedRows.rooms, unit: 'ft' });
-  const { cables } = await planText(text.replace(',8,60,', ',8,65,'));
-  await importCables(cables, matchExistingLabels(cables, storedCables));
+  const { cables, layout } = await planText(text.replace(',8,60,', ',8,65,'));
+  await importCables(cables, { labelMatches: matchExistingLabels(cables, storedCables), layout });
   expect(joinCableRows(await loadRows())).toEqual([
     { ...storedCables[0], lengthEach: fromFeet(65), changedAfterCutting: true },
     ...storedCables.slice(1),
   ]);
 });
 
-test('a repeated label replaces each stored cable at most once', async () => {
+test('updating keeps whatever the schedule has no column for', async () => {
+  const { importCables, loadRows } = await openProject(loadSampleJob('church').data);
+  const [stored] = joinCableRows(await loadRows());
+  const { cables, layout } = await planText(
+    'Label,Cable,Feet,End A,End B\nMIC-01,9451,60,XLR-F,XLR-M',
+  );
+  await importCables(cables, { labelMatches: matchExistingLabels(cables, [stored]), layout });
+  expect(joinCableRows(await loadRows())[0]).toEqual({
+    ...stored,
+    endA: { ...stored.endA, connectorId: 'xlr-3' },
+    changedAfterCutting: true,
+  });
+});
+
+test('a repeated label matches each stored cable at most once', async () => {
   const storedCables = [buildCable({ label: 'Spare' }), buildCable({ label: 'spare' })];
   const { cables } = await planText(HEADER + '\nSPARE,Cat6,1,5,RJ45,RJ45'.repeat(3));
   expect([...matchExistingLabels(cables, storedCables)]).toEqual([

@@ -9,7 +9,6 @@ import { Button } from '@/components/ui/Button';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { VStack } from '@/components/ui/Stack';
 import { useCatalog } from '@/hooks/useCatalog';
-import { describeCableSpec } from '@/lib/catalog/wording';
 import { findCableType } from '@/lib/schedule/entryNames';
 import { suggestCables } from '@/lib/schedule/suggestions';
 import type { AnswerProps } from './answerProps';
@@ -28,7 +27,8 @@ export function CableAnswer({ question, answer, onChange }: AnswerProps): ReactE
           {specs.map((spec) => (
             <OptionRow
               key={spec.id}
-              label={describeCableSpec(spec, catalog)}
+              label={spec.name}
+              description={catalog.cableTypes.getById(spec.cableTypeId).name}
               leading={<CrossSection spec={spec} />}
               isSelected={spec.id === answer.cableSpecId}
               onPress={() => onChange({ cableSpecId: spec.id })}

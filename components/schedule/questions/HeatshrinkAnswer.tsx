@@ -1,8 +1,11 @@
 import { compact, uniqBy } from 'es-toolkit';
+import Ban from 'lucide-react-native/icons/ban';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { ColourSwatch } from '@/components/colours/ColourSwatch';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Overlay } from '@/components/ui/overlays/Overlay';
 import { VStack } from '@/components/ui/Stack';
@@ -28,6 +31,13 @@ export function HeatshrinkAnswer({ answer, onChange }: AnswerProps): ReactElemen
             <OptionRow
               key={label}
               label={label}
+              leading={
+                heatshrink.hsColour ? (
+                  <ColourSwatch colour={heatshrink.hsColour} />
+                ) : (
+                  <Icon icon={Ban} />
+                )
+              }
               isSelected={label === chosenLabel}
               onPress={() => onChange({ heatshrink })}
             />

@@ -19,7 +19,7 @@ export function LengthAnswer({ answer, onChange }: AnswerProps): ReactElement {
       unit={unit}
       value={lengthText}
       onChangeText={(text) => onChange({ lengthText: text })}
-      hint="It is marked as estimated, to measure before cutting."
+      hint="These cables are marked as estimated."
       error={length.ok || lengthText === '' ? undefined : length.message}
     />
   );

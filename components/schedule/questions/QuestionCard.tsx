@@ -3,10 +3,10 @@ import { memo } from 'react';
 import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { HStack, VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useLengthUnit } from '@/hooks/useProject';
 import { isAnswered } from '@/lib/schedule/answers';
 import type { Answer, Question, QuestionKind } from '@/lib/schedule/questions';
@@ -73,12 +73,14 @@ export const QuestionCard = memo(function QuestionCard({
               onChange={(nextAnswer) => onAnswer(question.id, nextAnswer)}
             />
           )}
-          <Button
-            variant="text"
-            label={`${isLeftOut ? 'Bring back' : 'Leave out'} ${formatCount(question.rows.length, 'row')}`}
+          <Touchable
             onPress={() => onAnswer(question.id, { ...answer, isLeftOut: !isLeftOut })}
             style={styles.leaveOut}
-          />
+          >
+            <Text variant="label" color={isLeftOut ? 'accent' : 'quiet'}>
+              {`${isLeftOut ? 'Bring back' : 'Leave out'} ${formatCount(question.rows.length, 'row')}`}
+            </Text>
+          </Touchable>
         </View>
       </Card>
     </View>
@@ -88,5 +90,5 @@ export const QuestionCard = memo(function QuestionCard({
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.xxs },
   details: { minHeight: 24 },
-  leaveOut: { alignSelf: 'flex-end', paddingHorizontal: SPACING.xs },
+  leaveOut: { alignSelf: 'flex-end', justifyContent: 'center', paddingHorizontal: SPACING.xs },
 });

@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconDrawing } from '@/components/ui/EmptyState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -10,6 +10,7 @@ import { HStack, VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { Question } from '@/lib/schedule/questions';
 import { formatNumber } from '@/lib/units/number';
+import { SPACING } from '@/theme/metrics';
 import { StepScreen } from '../StepScreen';
 import type { StepFrame } from '../StepScreen';
 import { QuestionCard } from './QuestionCard';
@@ -36,7 +37,11 @@ export function QuestionsStep({ frame }: { frame: StepFrame }): ReactElement {
         </Text>
         <ProgressBar value={answeredCount} total={questions.length} />
       </VStack>
-      <Button label="Next question" onPress={() => showQuestion(nextQuestion)} />
+      <Button
+        label="Next question"
+        style={styles.nextButton}
+        onPress={() => showQuestion(nextQuestion)}
+      />
     </HStack>
   ) : (
     <Button label="Review cables" onPress={() => frame.onChangeStep('review')} />
@@ -64,3 +69,5 @@ export function QuestionsStep({ frame }: { frame: StepFrame }): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ nextButton: { paddingHorizontal: SPACING.xl } });

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
@@ -23,7 +24,7 @@ export function ReviewStep({
   onImported(): void;
 }): ReactElement {
   const { session, onChangeStep } = frame;
-  const { plan, summary, isImporting, requestImport } = useImportPlan(session, onImported);
+  const { plan, summary, importedPercent, requestImport } = useImportPlan(session, onImported);
   const [showsAllSkipped, setShowsAllSkipped] = useState(false);
   const items = useMemo(() => listReviewItems(plan, showsAllSkipped), [plan, showsAllSkipped]);
   const openCount = session.openQuestions.length;
@@ -68,10 +69,12 @@ export function ReviewStep({
     );
   }
 
+  const isImporting = importedPercent !== null;
   const importLabel = `Import ${formatCount(summary.pieceCount, 'cable')}`;
   return (
     <StepScreen
-      frame={frame}
+      // Another step would unmount this one, and offer the running import a second time.
+      frame={isImporting ? { ...frame, onChangeStep: noop } : frame}
       items={items}
       renderItem={renderItem}
       listProps={LIST_PROPS}
@@ -81,7 +84,7 @@ export function ReviewStep({
       footer={
         plan.cables.length > 0 ? (
           <Button
-            label={isImporting ? 'Importing…' : importLabel}
+            label={isImporting ? `Importing… ${importedPercent}%` : importLabel}
             disabled={isImporting}
             onPress={requestImport}
           />

@@ -53,7 +53,7 @@ export function ReviewSummary({ session, rowCount, summary }: ReviewSummaryProps
         <Notice
           icon={Copy}
           lead={`${describeListedLabels(listedCount)}.`}
-          message="Next, you choose whether to replace those cables."
+          message="Next, you choose whether to update those cables or add new ones."
         />
       ) : null}
     </>

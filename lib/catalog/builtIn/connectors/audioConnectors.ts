@@ -165,7 +165,12 @@ export const SPEAKER_FAMILY: FamilyDefinition = {
               contactCount,
               hasScrewTerminals: true,
               maxCableDiameter: contactCount === 4 ? toMicrometres(14.5, 'mm') : null,
-              aliases: [`NL${contactCount}`, `speakON ${contactCount}-pole`],
+              aliases: [
+                `NL${contactCount}`,
+                `NL${contactCount}FX`,
+                `NL${contactCount}FC`,
+                `speakON ${contactCount}-pole`,
+              ],
             }),
             GENDERLESS,
           ),

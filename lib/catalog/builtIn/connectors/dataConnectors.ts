@@ -30,7 +30,7 @@ export const NETWORK_FAMILY: FamilyDefinition = {
         defineConnector('rj45-keystone', 'RJ45 keystone', FEMALE, {
           ...RJ45,
           isPanel: true,
-          aliases: ['keystone', 'punch-down', 'RJ45 jack', 'RJ45 socket', 'RJ45 female'],
+          aliases: ['keystone', 'punch-down', 'RJ45 jack', 'RJ45 socket', 'RJ45 female', 'RJ45 F'],
         }),
         defineConnector('rj11', 'RJ11', BOTH_GENDERS, {
           contactCount: 4,
