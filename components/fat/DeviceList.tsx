@@ -39,6 +39,11 @@ export function DeviceList(): ReactElement {
   );
   const listRef = useRowAboveKeyboard<SheetRow>(rows.findIndex(({ id }) => id === note?.itemId));
 
+  function changeFilter(nextFilter: ResultFilter): void {
+    applyFilter(nextFilter);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   function renderRow(row: SheetRow): ReactElement {
     switch (row.type) {
       case 'device':
@@ -51,7 +56,8 @@ export function DeviceList(): ReactElement {
           />
         );
       case 'heading':
-        return <HeadingRow {...row} />;
+        // The Failed filter hides untested items, so it must not offer to pass them.
+        return <HeadingRow {...row} untestedCount={filter === 'fail' ? 0 : row.untestedCount} />;
       case 'block':
         return <BlockRow name={row.name} />;
       case 'item':
@@ -76,10 +82,10 @@ export function DeviceList(): ReactElement {
           label="Show"
           options={FILTER_OPTIONS}
           value={filter}
-          onChange={applyFilter}
+          onChange={changeFilter}
         />
       }
-      listHeader={<SummaryCard counts={counts} />}
+      listHeader={<SummaryCard {...counts} />}
       items={rows}
       renderItem={renderRow}
       rowGap={0}

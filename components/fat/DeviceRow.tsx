@@ -71,15 +71,21 @@ export const DeviceRow = memo(function DeviceRow({
           icon={isExpanded ? ChevronDown : ChevronRight}
           color={isExpanded ? 'accent' : 'quiet'}
         />
-        <VStack grow>
-          <HStack justify="space-between" wrap>
-            <Text variant="strong">{device.name}</Text>
-            <HStack>
-              <StatusBadge {...counts} />
-              {counts.total > 0 ? <Text variant="total">{formatProgress(counts)}</Text> : null}
-            </HStack>
+        <VStack gap="xxs" grow>
+          <HStack>
+            <Text variant="strong" grow>
+              {device.name}
+            </Text>
+            {counts.total > 0 ? <Text variant="total">{formatProgress(counts)}</Text> : null}
           </HStack>
-          {counts.total > 0 ? <ResultBar counts={counts} /> : null}
+          <HStack style={styles.status}>
+            {counts.total > 0 ? (
+              <VStack grow>
+                <ResultBar counts={counts} />
+              </VStack>
+            ) : null}
+            <StatusBadge {...counts} />
+          </HStack>
         </VStack>
       </Touchable>
       <IconButton icon={Ellipsis} label="More" size={20} onPress={openDeviceMenu} />
@@ -95,12 +101,15 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.card,
   },
   expandedCard: { marginBottom: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  // The height of a badge, so that the rows below do not shift when one appears.
+  status: { minHeight: 22 },
   toggle: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingVertical: 14,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
     paddingLeft: SPACING.sm,
   },
 }));

@@ -1,4 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -71,7 +71,7 @@ function NoteButton({ item, noteState, onChangeNoteState }: NoteProps): ReactEle
   if (noteState !== 'closed') {
     return (
       <IconButton
-        icon={Check}
+        icon={ChevronUp}
         label="Close note"
         size={20}
         color="accent"

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { FigureRow } from '@/components/ui/FigureRow';
@@ -7,7 +8,7 @@ import { formatNumber } from '@/lib/units/number';
 import { ResultBar } from './ResultBar';
 import { RESULT_COLORS } from './resultColors';
 
-export function SummaryCard({ counts }: { counts: ResultCounts }): ReactElement {
+export const SummaryCard = memo(function SummaryCard(counts: ResultCounts): ReactElement {
   return (
     <Card>
       <FigureRow
@@ -20,4 +21,4 @@ export function SummaryCard({ counts }: { counts: ResultCounts }): ReactElement 
       <ResultBar counts={counts} />
     </Card>
   );
-}
+});

@@ -27,6 +27,17 @@ async function addItem(page, heading: string, text: string, programBlock = '') {
   await expect(findItem(page, text)).toBeVisible();
 }
 
+/** Rows are recycled, so their DOM order is not their order on screen. */
+function listHeadingsFromTop(page) {
+  return findScreen(page)
+    .getByRole('heading')
+    .evaluateAll((headings) =>
+      headings
+        .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
+        .map((heading) => heading.textContent),
+    );
+}
+
 async function printSheet(page, variant: string) {
   await pressButton(page, 'Print');
   await pressButton(findOverlay(page), variant);
@@ -47,8 +58,9 @@ test('acceptance check 7: grounding shows before firmware, and program blocks si
   await addItem(page, 'Firmware', 'Plug-in is current', 'Lobby ducker');
   await addItem(page, 'Grounding', 'Chassis is bonded');
 
-  const headings = findScreen(page).getByRole('heading');
-  await expect(headings).toHaveText(['FAT', 'Grounding', 'Firmware', 'Lobby ducker']);
+  await expect
+    .poll(() => listHeadingsFromTop(page))
+    .toEqual(['FAT', 'Grounding', 'Firmware', 'Lobby ducker']);
   await pressButton(page, 'DSP-1 · 0 of 2 done');
   await expect(page.getByText('Lobby ducker')).toBeHidden();
 });
@@ -79,6 +91,15 @@ test('Pass the rest keeps a failure, and Undo reverts it', async ({ page }) => {
   await pressButton(page, 'Undo');
   await expect(findItem(page, 'Every preset recalls')).toContainText('Untested');
   await expect(findOption(findItem(page, 'The right file'), 'Fail')).toBeChecked();
+});
+
+test('the Failed filter never offers to pass the items that it hides', async ({ page }) => {
+  await openSampleSection(page, 'FAT');
+  await pressOption(page, 'Failed');
+  const item = findItem(page, 'The fire-alarm contact');
+  await pressOption(item, 'Fail');
+  await expect(item).toContainText('Untested');
+  await expect(findButton(page, /^Pass the rest/)).toHaveCount(0);
 });
 
 test('an edited item keeps its result, and a deleted device is restored by Undo', async ({

@@ -81,10 +81,8 @@ export function isSelectedByDefault({ device, kind }: Equipment): boolean {
 }
 
 /** Describes "Amplifier · 12 checks" or "On the sheet · 2 new checks". */
-export function describeProposal({ device, kind, items }: Proposal): string {
+export function describeProposal({ name, device, kind, items }: Proposal): string {
   if (device) return joinDetails('On the sheet', formatCount(items.length, 'new check'));
-  return joinDetails(
-    kind ? KIND_LABELS[kind] : 'Routes outside the rack',
-    formatCount(items.length, 'check'),
-  );
+  const kindLabel = kind ? KIND_LABELS[kind] : 'Routes outside the rack';
+  return joinDetails(kindLabel !== name && kindLabel, formatCount(items.length, 'check'));
 }

@@ -80,7 +80,9 @@ describe('adding again', () => {
     ['routes', { source: 'Edited' }],
     ['ampChannels', { destination: 'Edited', loadOhms: 16 }],
   ])('adds nothing after %s are edited', async (table, patch) => {
-    const { repository, data, loadData } = await openProject();
+    const church = buildChurch();
+    church.gear = church.gear.filter(({ name }) => name !== 'Patch panel');
+    const { repository, data, loadData } = await openProject(church);
     await repository.write((transaction) =>
       transaction.updateRows(table, listIds(data[table]), patch),
     );
