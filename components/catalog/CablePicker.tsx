@@ -41,7 +41,6 @@ export function CablePicker({
   const [searchText, setSearchText] = useState('');
   const query = searchText.trim();
   const columnCount = useWindowDimensions().width < THREE_COLUMN_MIN_WIDTH ? 2 : 3;
-  const selectedTypeId = catalog.cableSpecs.findById(cableSpecId)?.cableTypeId;
   const title = query ? 'All cables' : (catalog.cableTypes.findById(typeId)?.name ?? 'Cable type');
 
   function renderStep(pickSpec: (spec: CableSpec) => void): ReactElement {
@@ -66,7 +65,7 @@ export function CablePicker({
             <OptionTile
               key={id}
               label={name}
-              isSelected={id === selectedTypeId}
+
               onPress={() => setTypeId(id)}
             >
               <CableTypeArt cableTypeId={id} />

@@ -48,7 +48,7 @@ test('4 × 10 ft XLR male to female takes 13 interactions from an empty list', a
   const interactionCount = await countInteractions(page, async () => {
     await pressButton(page, 'Add cable');
     await findPickerField(page, 'Cable type').click();
-    await pressOption(page, 'Microphone');
+    await pressButton(page, 'Microphone');
     await pressOption(page, /^Star quad/);
     await findPickerField(page, 'End A').click();
     await pressButton(page, 'XLR');

@@ -51,7 +51,7 @@ export const findSwitch = (page: Page, label: string) =>
 
 export async function chooseCable(page: Page, typeName: string, cableName: string) {
   await findPickerField(page, 'Cable type').click();
-  await pressOption(findOverlay(page), typeName);
+  await pressButton(findOverlay(page), typeName);
   await findOverlay(page).getByRole('searchbox').fill(`${typeName} ${cableName}`);
   await findOverlay(page).getByRole('radio').getByText(cableName, { exact: true }).first().click();
 }
