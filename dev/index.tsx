@@ -13,6 +13,7 @@ import { PhotoViewer } from './standIns/PhotoViewer';
 import { printer } from './standIns/printer';
 // Imported for its effect: the options must be read before the router rewrites the URL.
 import './options';
+import './coveredScreens.css';
 
 const services: AppServices = {
   openDatabase: openBrowserDatabase,

@@ -4,11 +4,6 @@ import { createBlankPdf } from '../support/blankPdf';
 import { renderApp } from '../support/renderApp';
 import { loadSampleJob } from '../totals/fixtures';
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
-
 test('Share opens at once on Android, and on iOS waits for the progress sheet to be dismissed', async () => {
   const { data } = loadSampleJob('church');
   const printer = { engine: 'webkit', printToPdf: () => createBlankPdf() };

@@ -2,6 +2,11 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
 // React Native reports text outside <Text>, among other faults, only through console.error.
 beforeEach(() => {
   jest.spyOn(console, 'error').mockClear();
