@@ -1,5 +1,5 @@
 /** The parts of "2 × RCA male with 3 ferrules, 22 AWG". A part that is not written is absent. */
-export interface EndText {
+interface EndText {
   /** Empty for an end that is only ferrules. */
   name: string;
   connectorCount?: number;

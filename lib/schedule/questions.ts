@@ -4,7 +4,7 @@ import type { LengthUnit } from '@/lib/units/length';
 import { toTradeNameKey } from './entryNames';
 
 /** In the order that they are asked. */
-export const QUESTION_KINDS = ['length', 'unit', 'number', 'cable', 'end', 'heatshrink'] as const;
+const QUESTION_KINDS = ['length', 'unit', 'number', 'cable', 'end', 'heatshrink'] as const;
 
 export type QuestionKind = (typeof QUESTION_KINDS)[number];
 export type EndKey = 'endA' | 'endB';

@@ -75,7 +75,7 @@ export function createCellReader(
   const readCable = memoize((text: string) => readCableCell(text, catalog));
   const readHeatshrink = memoize(readHeatshrinkCell);
   const getLengthReader = memoize((unitText: string) => {
-    const statedUnit = findNamedUnit(unitText) ?? headingUnit;
+    const statedUnit = unitText === '' ? headingUnit : findNamedUnit(unitText);
     return memoize((text: string) =>
       readLengthCell(text, { statedUnit, projectUnit, numberStyle }),
     );

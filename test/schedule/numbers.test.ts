@@ -26,6 +26,11 @@ describe('units', () => {
     expect(listLengths(await planRow({ Length: '50', Unit: 'cm' }))).toEqual([500_000]);
   });
 
+  test('an unknown unit in a row does not fall back to that of the heading', async () => {
+    const text = 'Cable,Length (m),Unit,End A,End B\nCat6,50,Fuß,RJ45,RJ45';
+    expect((await planText(text)).questions).toEqual([['unit', '50']]);
+  });
+
   test('a 400 m cable imports into a project in feet', async () => {
     expect(listLengths(await planRow({ Length: '400 m' }))).toEqual([400_000_000]);
   });

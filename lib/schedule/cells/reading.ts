@@ -3,7 +3,7 @@ import type { ScheduleField } from '../fields';
 import type { Answers, CellQuestion } from '../questions';
 import { quoteText } from '../wording';
 
-export interface CellFailure {
+interface CellFailure {
   ok: false;
   /** Why the row is left out. */
   message: string;
