@@ -7,7 +7,7 @@ import { IconDrawing } from '@/components/ui/EmptyState';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { ListScreen } from '@/components/ui/screen/ListScreen';
 import { Text } from '@/components/ui/Text';
-import { useSubmitOnce } from '@/hooks/cables/useSubmitOnce';
+import { useSubmitOnce } from '@/hooks/forms/useSubmitOnce';
 import { navigateBack } from '@/hooks/navigateBack';
 import { useProject, useProjectStore } from '@/hooks/useProject';
 import { useWrite } from '@/hooks/useWrite';

@@ -13,7 +13,7 @@ import { HStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useCables } from '@/hooks/cables/useCables';
 import { useCableWrites } from '@/hooks/cables/useCableWrites';
-import { useSubmitOnce } from '@/hooks/cables/useSubmitOnce';
+import { useSubmitOnce } from '@/hooks/forms/useSubmitOnce';
 import { useLengthUnit, useProjectRows } from '@/hooks/useProject';
 import { planRoomCopies } from '@/lib/cableList/copyToRooms';
 import type { CableCopy, CopyRequest } from '@/lib/cableList/copyToRooms';

@@ -8,7 +8,7 @@ import { LengthField } from '@/components/ui/LengthField';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/overlays/Panel';
 import { ScrollBody } from '@/components/ui/screen/ScrollScreen';
-import { useSubmitOnce } from '@/hooks/cables/useSubmitOnce';
+import { useSubmitOnce } from '@/hooks/forms/useSubmitOnce';
 import { useLengthUnit } from '@/hooks/useProject';
 import { sumStepProgress } from '@/lib/bench/progress';
 import { findSharedValue } from '@/lib/cableList/sharedValues';
