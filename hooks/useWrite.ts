@@ -1,10 +1,11 @@
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import type { Change, WriteOperation, WriteOptions } from '@/lib/db/repository';
 import { revertChanges } from '@/lib/db/revertChanges';
 import { describeError, describeSaveError } from '@/lib/errors';
 import { deleteFilesOfDeletedRows } from '@/lib/projects/ownedFiles';
 import { useDatabase } from './useDatabase';
-import { useOverlays } from './useOverlays';
+import { useOverlays, useOverlayStore } from './useOverlays';
+import type { Toast } from './useOverlays';
 import { useServices } from './useServices';
 
 /** Returns a function that shows a toast with Undo. Deleted rows keep their files until it expires. */
@@ -43,19 +44,24 @@ export type Write = (
 export function useWrite(): Write {
   const { repository } = useDatabase();
   const { showToast } = useOverlays();
+  const overlayStore = useOverlayStore();
   const offerUndo = useOfferUndo();
+  const failureToastRef = useRef<Toast>(undefined);
 
   return useCallback(
     async (operation, { undoMessage, ...options } = {}) => {
       try {
         const changes = await repository.write(operation, options);
+        // The message of an earlier attempt would read as a failure of this one.
+        if (overlayStore.getState().toast === failureToastRef.current) showToast(null);
         if (undoMessage) offerUndo(undoMessage, changes);
         return true;
       } catch (error) {
-        showToast({ message: describeSaveError(error), isError: true });
+        failureToastRef.current = { message: describeSaveError(error), isError: true };
+        showToast(failureToastRef.current);
         return false;
       }
     },
-    [repository, showToast, offerUndo],
+    [repository, overlayStore, showToast, offerUndo],
   );
 }

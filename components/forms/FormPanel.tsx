@@ -7,17 +7,24 @@ import type { FormBodyProps } from './FormBody';
 
 interface FormPanelProps extends FormBodyProps {
   title: string;
+  submitLabel?: string;
   onClose(): void;
 }
 
 /** The panel around a `useRecordForm` that opens in an `Overlay` instead of on a route. */
-export function FormPanel({ form, title, onClose, children }: FormPanelProps): ReactElement {
+export function FormPanel({
+  form,
+  title,
+  submitLabel = 'Save',
+  onClose,
+  children,
+}: FormPanelProps): ReactElement {
   useDismissGuard(form.requestLeave);
   return (
     <Panel
       title={title}
       onClose={() => form.requestLeave(onClose)}
-      footer={<Button label="Save" onPress={form.submit} />}
+      footer={<Button label={submitLabel} onPress={form.submit} />}
     >
       <FormBody form={form}>{children}</FormBody>
     </Panel>
