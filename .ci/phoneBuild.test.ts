@@ -34,7 +34,7 @@ for (const platform of ['ios', 'android']) {
   });
 }
 
-for (const permission of ['INTERNET', 'SYSTEM_ALERT_WINDOW']) {
+for (const permission of ['INTERNET', 'ACCESS_NETWORK_STATE', 'SYSTEM_ALERT_WINDOW']) {
   test(`an Android release has no ${permission} permission`, () => {
     assert.match(releaseManifest, createRemovalPattern(permission));
   });
@@ -47,6 +47,13 @@ test('neither platform asks for the microphone', () => {
 
 test('Android cloud backup is off', () => {
   assert.match(mainManifest, /android:allowBackup="false"/);
+});
+
+// react-native-image-viewing reads the screen size once, so its pages are wrong after a rotation.
+test('phones stay in portrait', () => {
+  assert.match(mainManifest, /android:screenOrientation="portrait"/);
+  const [phoneOrientations] = infoPlist.match(/UISupportedInterfaceOrientations<.*?<\/array>/s);
+  assert.doesNotMatch(phoneOrientations, /Landscape/);
 });
 
 test('over-the-air updates are off', () => {

@@ -1,6 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, FileMode } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { DocumentPicker } from '@/lib/files/documentPicker';
+
+/** expo-document-picker copies each picked file here, and never deletes the copy. */
+export const getPickedDocumentDirectory = (): Directory =>
+  new Directory(Paths.cache, 'DocumentPicker');
 
 async function readRange(file: File, offset: number, length: number): Promise<Uint8Array> {
   const handle = file.open(FileMode.ReadOnly);

@@ -8,6 +8,7 @@ import { STORAGE_FULL_TEXT } from '@/lib/errors';
 import { EXPORT_FORMATS } from '@/lib/files/fileExporter';
 import type { AppendChunk, ExportFile, FileExporter, SaveOutcome } from '@/lib/files/fileExporter';
 import { assertDiskSpace } from './diskSpace';
+import { getPickedDocumentDirectory } from './documentPicker';
 import { hasErrorCode } from './errorCodes';
 
 const COPY_CHUNK_BYTES = 1024 * 1024;
@@ -101,7 +102,8 @@ export const fileExporter: FileExporter = {
   },
 
   async deleteTemporaryFiles() {
-    const directory = getExportDirectory();
-    if (directory.exists) directory.delete();
+    for (const directory of [getExportDirectory(), getPickedDocumentDirectory()]) {
+      if (directory.exists) directory.delete();
+    }
   },
 };

@@ -29,7 +29,7 @@ const KEYBOARDS = {
 } satisfies Record<string, TextInputProps>;
 
 export interface TextFieldProps
-  extends FieldMessageProps, Omit<ComponentProps<typeof TextInput>, 'style'> {
+  extends FieldMessageProps, Omit<ComponentProps<typeof TextInput>, 'style' | 'selection'> {
   label: string;
   /** For a field that the text above it already names. The label stays its accessible name. */
   isLabelHidden?: boolean;
@@ -50,17 +50,28 @@ export function TextField({
   trailing,
   error,
   hint,
+  selectTextOnFocus,
   onFocus,
   onBlur,
+  onChangeText,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
+  const [selection, setSelection] = useState<TextInputProps['selection']>();
   const boxStyle = useFieldBoxStyle({ hasError: Boolean(error), isFocused });
   // The input extends under the label, so that a tap anywhere in the box focuses it.
   const paddingTop = SPACING.sm + (isLabelHidden ? 0 : LABEL_LINE_HEIGHT * fontScale);
+
+  // TextInput's own `selectTextOnFocus` is skipped for `autoFocus` on iOS. In a browser it runs on a
+  // timer, which can fire after the first keystroke and select that too.
+  function selectAllText(): void {
+    setSelection({ start: 0, end: inputProps.value?.length ?? 0 });
+    // A selection that stayed controlled would keep the user from moving the caret.
+    requestAnimationFrame(() => setSelection(undefined));
+  }
 
   return (
     <View>
@@ -82,8 +93,14 @@ export function TextField({
             placeholderTextColor={colors.quiet}
             {...KEYBOARDS[keyboard]}
             {...inputProps}
+            selection={selection}
+            onChangeText={(text) => {
+              setSelection(undefined);
+              onChangeText?.(text);
+            }}
             onFocus={(event) => {
               setIsFocused(true);
+              if (selectTextOnFocus) selectAllText();
               onFocus?.(event);
             }}
             onBlur={(event) => {

@@ -4,7 +4,12 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { fileExporter } from '@/device/fileExporter';
 import { STORAGE_FULL_TEXT } from '@/lib/errors';
-import { listFileNames, resetFileSystem, setAvailableDiskSpace } from '../support/mockFileSystem';
+import {
+  listFileNames,
+  resetFileSystem,
+  setAvailableDiskSpace,
+  writeCacheFile,
+} from '../support/mockFileSystem';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -34,6 +39,18 @@ test('keeps an earlier export of the same name until the next launch', async () 
   expect(listFileNames(Paths.cache)).toEqual([FILE_NAME, FILE_NAME]);
   await fileExporter.deleteTemporaryFiles();
   expect(listFileNames(Paths.cache)).toEqual([]);
+});
+
+test("deletes the document picker's copies with the temporary files", async () => {
+  writeCacheFile('DocumentPicker/3f2a.zip', Uint8Array.of(1));
+  await fileExporter.deleteTemporaryFiles();
+  expect(listFileNames(Paths.cache)).toEqual([]);
+});
+
+test('keeps a camera photo that awaits recovery when it deletes temporary files', async () => {
+  writeCacheFile('ImagePicker/pending.jpg', Uint8Array.of(1));
+  await fileExporter.deleteTemporaryFiles();
+  expect(listFileNames(Paths.cache)).toEqual(['pending.jpg']);
 });
 
 test('a full disk is reported and leaves no partial file', async () => {

@@ -56,8 +56,9 @@ test('renders the form that closes a survey action', async () => {
   await renderProjectRoute('survey/actions');
 
   await fireEvent.press((await screen.findAllByText('Main hall'))[0]);
+  await fireEvent.press(await screen.findByText(/^Close with/));
 
-  expect(await screen.findAllByText('Close action')).not.toEqual([]);
+  expect(await screen.findByLabelText('How was it settled?')).toBeOnTheScreen();
 });
 
 test('renders the not-found screen for an unknown URL', async () => {

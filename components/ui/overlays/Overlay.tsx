@@ -1,12 +1,22 @@
 import { noop } from 'es-toolkit';
-import { createContext, use, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { Keyboard, Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useColors } from '@/hooks/useTheme';
 import { IsOnCardContext } from '../surface';
+import { useModalDismissal } from './useModalDismissal';
+import type { CloseOverlay } from './useModalDismissal';
 
-/** Closes the overlay, then calls `afterClose`. iOS drops a modal that opens while another closes. */
-export type CloseOverlay = (afterClose?: () => void) => void;
+export type { CloseOverlay };
 
 export interface OverlayProps {
   title: string;
@@ -28,26 +38,19 @@ export function useDismissGuard(guard: DismissGuard): void {
 /** The modal layer under sheets, panels and dialogs. It is open for as long as it is mounted. */
 export function Overlay({ title, onClosed, children }: OverlayProps): ReactElement {
   const colors = useColors();
-  const [closing, setClosing] = useState<{ afterClose?: () => void }>();
   const [isCovered, setIsCovered] = useState(false);
+  const { close, modalProps } = useModalDismissal(isCovered, onClosed);
   const setIsParentCovered = use(SetIsCoveredContext);
   const dismissGuardRef = useRef<DismissGuard>(null);
 
-  useEffect(() => Keyboard.dismiss(), []);
+  // A passive effect can run after a child's `autoFocus`, and would blur that child.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   // An overlay that this one covers is hidden from screen readers.
   useEffect(() => {
     setIsParentCovered(true);
     return () => setIsParentCovered(false);
   }, [setIsParentCovered]);
-
-  const finishClosing: CloseOverlay = (afterClose) => {
-    onClosed();
-    afterClose?.();
-  };
-  // Only iOS dismisses a modal asynchronously, and only iOS reports when it has.
-  const close: CloseOverlay =
-    Platform.OS === 'ios' ? (afterClose) => setClosing({ afterClose }) : finishClosing;
 
   function requestDismiss(): void {
     if (dismissGuardRef.current) dismissGuardRef.current(() => close());
@@ -62,21 +65,23 @@ export function Overlay({ title, onClosed, children }: OverlayProps): ReactEleme
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       aria-hidden={isCovered}
-      visible={!closing}
       onRequestClose={requestDismiss}
-      onDismiss={() => finishClosing(closing?.afterClose)}
+      {...modalProps}
     >
-      <Pressable
-        role="button"
-        aria-label="Dismiss"
-        onPress={requestDismiss}
-        style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}
-      />
-      <DismissGuardRefContext value={dismissGuardRef}>
-        <SetIsCoveredContext value={setIsCovered}>
-          <IsOnCardContext value={false}>{children(close)}</IsOnCardContext>
-        </SetIsCoveredContext>
-      </DismissGuardRefContext>
+      {/* It contains the scrim, because on Android it ignores `pointerEvents` and would cover it. */}
+      <GestureHandlerRootView>
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={requestDismiss}
+          style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}
+        />
+        <DismissGuardRefContext value={dismissGuardRef}>
+          <SetIsCoveredContext value={setIsCovered}>
+            <IsOnCardContext value={false}>{children(close)}</IsOnCardContext>
+          </SetIsCoveredContext>
+        </DismissGuardRefContext>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

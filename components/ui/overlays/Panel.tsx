@@ -22,6 +22,7 @@ export function Panel({ title, onClose, footer, children }: PanelProps): ReactEl
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.panel, { marginTop: insets.top + TOUCH_TARGET }]}
     >
       <SheetHeader title={title} onClose={onClose} />

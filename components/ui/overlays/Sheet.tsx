@@ -2,7 +2,6 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '@/hooks/useTheme';
 import {
@@ -30,42 +29,38 @@ export function Sheet({ title, onClosed, children }: OverlayProps): ReactElement
   return (
     <Overlay title={title} onClosed={onClosed}>
       {(close) => (
-        <GestureHandlerRootView style={styles.root}>
-          <BottomSheet
-            enablePanDownToClose
-            onClose={() => close()}
-            topInset={insets.top + TOUCH_TARGET}
-            animationConfigs={ANIMATION}
-            // By default the library announces the sheet, its handle and its background as sliders.
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            handleComponent={null}
-            backgroundComponent={SheetBackground}
-            style={{ marginHorizontal }}
-          >
-            <BottomSheetScrollView stickyHeaderIndices={[0]}>
-              <View style={styles.surface}>
-                <SheetHeader title={title} onClose={close} />
-              </View>
-              <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
-                {children(close)}
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </GestureHandlerRootView>
+        <BottomSheet
+          enablePanDownToClose
+          onClose={() => close()}
+          topInset={insets.top + TOUCH_TARGET}
+          animationConfigs={ANIMATION}
+          // By default the library announces the sheet, its handle and its background as sliders.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={null}
+          backgroundComponent={SheetBackground}
+          style={{ marginHorizontal }}
+        >
+          <BottomSheetScrollView stickyHeaderIndices={[0]}>
+            <View style={styles.surface}>
+              <SheetHeader title={title} onClose={close} />
+            </View>
+            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+              {children(close)}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
       )}
     </Overlay>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  root: { flex: 1, pointerEvents: 'box-none' },
   surface: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.page,
   },
-
   content: { paddingHorizontal: SPACING.sm },
 }));
