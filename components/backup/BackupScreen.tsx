@@ -30,7 +30,7 @@ export function BackupScreen(): ReactElement {
             <LinkCard
               icon={ArchiveRestore}
               title="Restore from a file"
-              description="See what it holds first. Nothing is overwritten."
+              description="Nothing here is overwritten"
               onPress={chooseFile}
             />
             {projects.length > 0 ? <SectionHeading title="Back up one project" /> : null}

@@ -28,8 +28,8 @@ export function BackupStatusCard({ onBackUp }: { onBackUp(): void }): ReactEleme
           {describeLastBackup(settings)}
         </Text>
         <Text color="quiet" align="center">
-          One file holds your projects, photos, catalogue entries, leads, contacts and branding.
-          Keep it somewhere other than this phone.
+          One file holds your projects, photos, catalogue, leads, contacts and branding. Keep it off
+          this phone.
         </Text>
       </VStack>
       <Button label="Back up everything" icon={Archive} onPress={onBackUp} />

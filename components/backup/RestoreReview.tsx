@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Overlay } from '@/components/ui/overlays/Overlay';
 import { Panel } from '@/components/ui/overlays/Panel';
 import { ListBody } from '@/components/ui/screen/ListBody';
-import { HStack } from '@/components/ui/Stack';
+import { HStack, VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { PlannedProject, RestorePlan } from '@/lib/backup/planRestore';
 import { describeProjectContents, isEmptyPlan } from '@/lib/backup/wording';
@@ -19,18 +19,20 @@ const TITLE = 'In this backup';
 function PlannedProjectCard({ project }: { project: PlannedProject }): ReactElement {
   const { name, isCopy, source } = project;
   return (
-    <Card gap="xs">
-      <HStack>
-        <Text variant="strong" grow>
-          {source.project.name}
-        </Text>
+    <Card>
+      <VStack gap="xxs">
+        <HStack>
+          <Text variant="strong" grow>
+            {source.project.name}
+          </Text>
+          <Text variant="caption" color="quiet">
+            {formatRelativeDate(source.project.updatedAt)}
+          </Text>
+        </HStack>
         <Text variant="caption" color="quiet">
-          {formatRelativeDate(source.project.updatedAt)}
+          {describeProjectContents(source)}
         </Text>
-      </HStack>
-      <Text variant="caption" color="quiet">
-        {describeProjectContents(source)}
-      </Text>
+      </VStack>
       {isCopy ? (
         <Notice tone="accent" icon={Copy} lead="Already here." message={`Comes in as “${name}”.`} />
       ) : null}

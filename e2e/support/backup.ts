@@ -31,6 +31,6 @@ export async function chooseBackupFile(page: Page, buffer: Buffer) {
     page.waitForEvent('filechooser'),
     findCard(page, 'Restore from a file').click(),
   ]);
-  const name = 'Everything - Crimpsheet backup - 2027-01-08.zip';
+  const name = 'Crimpsheet backup - 2027-01-08.zip';
   await chooser.setFiles({ name, mimeType: 'application/zip', buffer });
 }

@@ -26,7 +26,7 @@ export function useBackup(task: LongTask): BackupActions {
       .catch(noop);
   }
 
-  function runBackup(subject: string, projects: readonly Project[]): Promise<void> {
+  function runBackup(projects: readonly Project[], subject = ''): Promise<void> {
     const source = { repository, files, projectIds: listIds(projects) };
     return task.run({
       title: 'Making the backup',
@@ -43,7 +43,7 @@ export function useBackup(task: LongTask): BackupActions {
   }
 
   return {
-    backUpEverything: () => runBackup('Everything', globalStore.getState().projects),
-    backUpProject: (project) => runBackup(project.name, [project]),
+    backUpEverything: () => runBackup(globalStore.getState().projects),
+    backUpProject: (project) => runBackup([project], project.name),
   };
 }
