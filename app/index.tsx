@@ -1,1 +1,5 @@
-export { ProjectsScreen as default } from '@/components/projects/ProjectsScreen';
+import { memo } from 'react';
+import { ProjectsScreen } from '@/components/projects/ProjectsScreen';
+
+// The router re-renders every mounted route on each navigation, and this one stays mounted.
+export default memo(ProjectsScreen);

@@ -8,7 +8,7 @@ async function openMockedDatabase() {
     executeForRawResultAsync: jest.fn(async () => ({ getAllAsync: async () => [['Hall']] })),
     finalizeAsync: jest.fn(async () => {}),
   };
-  const database = { prepareAsync: async () => statement };
+  const database = { prepareAsync: jest.fn(async () => statement) };
   const snapshot = { closeAsync: jest.fn() };
   openDatabaseAsync.mockReset().mockResolvedValueOnce(database).mockResolvedValueOnce(snapshot);
   return { connection: await openDatabase(), database, statement, snapshot };
@@ -21,6 +21,24 @@ test('a query binds its parameters and returns raw rows', async () => {
 
   expect(statement.executeForRawResultAsync).toHaveBeenCalledWith(['a']);
   expect(rows).toEqual([['Hall']]);
+});
+
+test('a repeated query reuses its prepared statement', async () => {
+  const { connection, database } = await openMockedDatabase();
+
+  await connection.runQuery('select 1', []);
+  await connection.runQuery('select 1', []);
+
+  expect(database.prepareAsync).toHaveBeenCalledTimes(1);
+});
+
+test('concurrent queries never share a statement', async () => {
+  const { connection, database } = await openMockedDatabase();
+  await connection.runQuery('select 1', []);
+
+  await Promise.all([connection.runQuery('select 1', []), connection.runQuery('select 1', [])]);
+
+  expect(database.prepareAsync).toHaveBeenCalledTimes(2);
 });
 
 test('a failed statement is finalized, and its own error is the one thrown', async () => {
