@@ -9,11 +9,13 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
-// React Native reports text outside <Text>, among other faults, only through console.error.
+// React Native reports text outside <Text>, among other faults, only through the console.
 beforeEach(() => {
   jest.spyOn(console, 'error').mockClear();
+  jest.spyOn(console, 'warn').mockClear();
 });
 
 afterEach(() => {
   expect(console.error).not.toHaveBeenCalled();
+  expect(console.warn).not.toHaveBeenCalled();
 });

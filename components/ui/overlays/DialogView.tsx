@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Dialog } from '@/hooks/useOverlays';
 import { createStylesHook } from '@/hooks/useTheme';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -15,11 +16,12 @@ export function DialogView({
   onClosed(): void;
 }): ReactElement {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const { title, message, actions, cancelLabel = 'Cancel' } = dialog;
   return (
     <Overlay title={title} onClosed={onClosed}>
       {(close) => (
-        <View style={styles.centered}>
+        <View style={[styles.centered, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
             <Text role="heading" variant="title">
               {title}
