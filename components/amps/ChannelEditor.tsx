@@ -11,6 +11,7 @@ import { createChannelFormSchema, toChannelFormValues } from '@/lib/amps/ampForm
 import { listAmpsWithChannels } from '@/lib/amps/channels';
 import type { Channel } from '@/lib/amps/channels';
 import { MODE_LABELS } from '@/lib/amps/wording';
+import { syncChannelItems } from '@/lib/fat/syncItemTexts';
 import { LoadFields } from './LoadFields';
 
 export function ChannelEditor({ channel }: { channel: Channel }): ReactElement {
@@ -24,6 +25,8 @@ export function ChannelEditor({ channel }: { channel: Channel }): ReactElement {
     rowId: channel.id,
     schema: createChannelFormSchema(channel.ampId, otherOutputs),
     initialValues: toChannelFormValues(channel),
+    updateDependents: (transaction, savedChannel) =>
+      syncChannelItems(transaction, channel, savedChannel),
   });
   const { control } = form;
 

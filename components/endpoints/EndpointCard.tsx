@@ -1,3 +1,4 @@
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
@@ -10,6 +11,7 @@ import { RowCard } from '@/components/ui/RowCard';
 import { HStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useCatalog } from '@/hooks/useCatalog';
+import { useOpenProjectScreen } from '@/hooks/useOpenProjectScreen';
 import { KIND_LABELS, listConnectorLines } from '@/lib/endpoints/endpoints';
 import type { EndpointKind, EndpointWithConnectors } from '@/lib/endpoints/endpoints';
 import { duplicateNamedRow } from '@/lib/projects/duplicateNamedRow';
@@ -35,6 +37,12 @@ export const EndpointCard = memo(function EndpointCard(
 ): ReactElement {
   const { endpoint, pickedConnectors } = props;
   const { openEditor, openMenu } = useChildRowActions(ENDPOINT_ROWS);
+  const openScreen = useOpenProjectScreen();
+  const copyItem = {
+    label: 'Copy to other rooms',
+    icon: CopyPlus,
+    onPress: () => openScreen(`copy-endpoint/${endpoint.id}`),
+  };
   const connectorText = listConnectorLines(props, useCatalog()).join('\n');
   return (
     <RowCard
@@ -45,7 +53,7 @@ export const EndpointCard = memo(function EndpointCard(
         </>
       }
       onPress={() => openEditor(endpoint)}
-      onOpenMenu={() => openMenu(endpoint)}
+      onOpenMenu={() => openMenu(endpoint, [copyItem])}
     >
       {endpoint.location ? (
         <HStack gap="xs">

@@ -22,15 +22,14 @@ import { sanitizeRoomId } from '@/lib/rooms/rooms';
 import { toNameKey } from '@/lib/text/search';
 import { PlateFields } from './PlateFields';
 
-/** Returns the ends of routes and the rooms that no gear, amp, switch or endpoint is named after. */
+/** Returns the ends of routes that no equipment, endpoint or room is named after. */
 function useNameSuggestions(): string[] {
   const routes = useProjectRows('routes');
-  const roomNames = useKnownNames(['rooms']);
-  const listedNames = useKnownNames(['gear', 'amps', 'switches', 'endpoints']);
+  const listedNames = useKnownNames();
   return useMemo(() => {
     const routedNames = routes.flatMap(({ source, destination }) => [source, destination]);
-    return differenceBy(listDistinctNames([...routedNames, ...roomNames]), listedNames, toNameKey);
-  }, [routes, roomNames, listedNames]);
+    return differenceBy(listDistinctNames(routedNames), listedNames, toNameKey);
+  }, [routes, listedNames]);
 }
 
 export function EndpointEditor({ endpoint }: { endpoint: Endpoint | undefined }): ReactElement {

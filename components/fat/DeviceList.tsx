@@ -1,3 +1,4 @@
+import { countBy } from 'es-toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useCallback, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
@@ -10,7 +11,7 @@ import { useSheetView } from '@/hooks/fat/useSheetView';
 import type { ResultFilter } from '@/hooks/fat/useSheetView';
 import { useProjectRows } from '@/hooks/useProject';
 import { indexById } from '@/lib/db/rows';
-import { describeExpectedValue } from '@/lib/fat/linkedChecks';
+import { describeExpectedValue, needsRetest } from '@/lib/fat/linkedChecks';
 import { countResults } from '@/lib/fat/results';
 import type { SheetRow } from '@/lib/fat/sheetRows';
 import { DeviceRow } from './DeviceRow';
@@ -28,10 +29,12 @@ const FILTER_OPTIONS = toOptions<ResultFilter>({
 const LIST_PROPS = { getItemType: (row: SheetRow) => row.type };
 
 export function DeviceList(): ReactElement {
-  const { rows, filter, applyFilter, toggleDevice } = useSheetView();
-  const counts = countResults(useProjectRows('fatItems'));
+  const items = useProjectRows('fatItems');
   const channels = useProjectRows('ampChannels');
   const channelsById = useMemo(() => indexById(channels), [channels]);
+  const retestItems = items.filter((item) => needsRetest(item, channelsById));
+  const retestCountsByDeviceId = countBy(retestItems, (item) => item.fatDeviceId);
+  const { rows, filter, applyFilter, toggleDevice } = useSheetView(retestItems);
   const [note, setNote] = useState<{ itemId: string; state: NoteState } | null>(null);
   const changeNoteState = useCallback(
     (itemId: string, state: NoteState) => setNote(state === 'closed' ? null : { itemId, state }),
@@ -51,6 +54,7 @@ export function DeviceList(): ReactElement {
           <DeviceRow
             {...row.counts}
             device={row.device}
+            retestCount={retestCountsByDeviceId[row.id] ?? 0}
             isExpanded={row.isExpanded}
             onToggle={toggleDevice}
           />
@@ -85,7 +89,7 @@ export function DeviceList(): ReactElement {
           onChange={changeFilter}
         />
       }
-      listHeader={<SummaryCard {...counts} />}
+      listHeader={<SummaryCard {...countResults(items)} />}
       items={rows}
       renderItem={renderRow}
       rowGap={0}

@@ -32,14 +32,26 @@ const DEVICE_ROWS: ChildRowConfig<'fatDevices'> = {
   duplicate: duplicateDevice,
 };
 
-function StatusBadge({ fail, untested, pass, total }: ResultCounts): ReactElement | null {
+interface DeviceCounts extends ResultCounts {
+  /** The passed items whose amp channel has changed since. */
+  retestCount: number;
+}
+
+function StatusBadge({
+  fail,
+  untested,
+  pass,
+  total,
+  retestCount,
+}: DeviceCounts): ReactElement | null {
   if (total === 0) return <Badge label="No checks yet" />;
   if (fail > 0) return <Badge label={`${fail} failed`} tone="danger" />;
+  if (retestCount > 0) return <Badge label={`${retestCount} to retest`} tone="caution" />;
   return untested === 0 && pass > 0 ? <Badge label="Passed" tone="good" icon={Check} /> : null;
 }
 
 /** The counts are separate props, so that `memo` compares them by value. */
-interface DeviceRowProps extends ResultCounts {
+interface DeviceRowProps extends DeviceCounts {
   device: FatDevice;
   isExpanded: boolean;
   onToggle(deviceId: string): void;
@@ -61,7 +73,11 @@ export const DeviceRow = memo(function DeviceRow({
   return (
     <View style={[styles.card, isExpanded && styles.expandedCard]}>
       <Touchable
-        aria-label={joinDetails(device.name, describeProgress(counts))}
+        aria-label={joinDetails(
+          device.name,
+          describeProgress(counts),
+          counts.retestCount > 0 && `${counts.retestCount} to retest`,
+        )}
         aria-expanded={isExpanded}
         onPress={() => onToggle(device.id)}
         onLongPress={openDeviceMenu}

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Server from 'lucide-react-native/icons/server';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Illustration } from '@/components/ui/Illustration';
 import { Screen } from '@/components/ui/screen/Screen';
@@ -10,6 +11,7 @@ import { ScrollScreen } from '@/components/ui/screen/ScrollScreen';
 import { useOpenProjectScreen } from '@/hooks/useOpenProjectScreen';
 import { useOverlays } from '@/hooks/useOverlays';
 import { useProject, useProjectSelector } from '@/hooks/useProject';
+import { listProposals } from '@/lib/fat/proposals';
 import { DeviceList } from './DeviceList';
 import { PrintButton } from './PrintButton';
 
@@ -20,6 +22,25 @@ const CHECKLIST_DRAWING = (
     accentLines="M72 52l5 5 10-11M72 78l5 5 10-11"
   />
 );
+
+/** Leads straight to the project's equipment, if it has any. */
+function NoDevices({ addAction }: { addAction: EmptyStateProps['action'] }): ReactElement {
+  const openScreen = useOpenProjectScreen();
+  const hasProposals = useProjectSelector((data) => listProposals(data).length > 0);
+  const proposalsAction = {
+    label: 'Start from your equipment',
+    icon: Server,
+    onPress: () => openScreen('fat/add'),
+  };
+  return (
+    <EmptyState
+      drawing={CHECKLIST_DRAWING}
+      title="Nothing to test yet"
+      message="Prove the rack before it ships. Each device comes with starter checks for the factory acceptance test."
+      action={hasProposals ? proposalsAction : addAction}
+    />
+  );
+}
 
 export function FatScreen(): ReactElement {
   const project = useProject();
@@ -61,12 +82,7 @@ export function FatScreen(): ReactElement {
   }
   return (
     <ScrollScreen {...headerProps}>
-      <EmptyState
-        drawing={CHECKLIST_DRAWING}
-        title="Nothing to test yet"
-        message="Prove the rack before it ships. Each device comes with starter checks for the factory acceptance test."
-        action={addAction}
-      />
+      <NoDevices addAction={addAction} />
     </ScrollScreen>
   );
 }

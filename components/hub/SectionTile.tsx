@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useOpenProjectScreen } from '@/hooks/useOpenProjectScreen';
 import { useProjectSelector } from '@/hooks/useProject';
 import type { ProjectData } from '@/lib/db/tables';
+import { joinDetails } from '@/lib/text/phrases';
 import { SPACING } from '@/theme/metrics';
 
 export interface HubSection {
@@ -15,14 +16,17 @@ export interface HubSection {
   icon: LucideIcon;
   path: string;
   getCount(data: ProjectData): number | string;
+  /** Names a problem in the section, such as "2 failed". */
+  getAlert?(data: ProjectData): string | null;
 }
 
-export function SectionTile({ title, icon, path, getCount }: HubSection): ReactElement {
+export function SectionTile({ title, icon, path, getCount, getAlert }: HubSection): ReactElement {
   const openScreen = useOpenProjectScreen();
   const count = useProjectSelector(getCount);
+  const alert = useProjectSelector((data) => getAlert?.(data));
   return (
     <Card
-      accessibleName={`${title} ${count}`}
+      accessibleName={joinDetails(`${title} ${count}`, alert)}
       onPress={() => openScreen(path)}
       gap="xs"
       style={styles.tile}
@@ -31,7 +35,14 @@ export function SectionTile({ title, icon, path, getCount }: HubSection): ReactE
         <Icon icon={icon} color="accent" />
         <Text variant="total">{count}</Text>
       </HStack>
-      <Text variant="medium">{title}</Text>
+      <HStack gap="xxs" justify="space-between" wrap>
+        <Text variant="medium">{title}</Text>
+        {alert ? (
+          <Text variant="badge" color="danger">
+            {alert}
+          </Text>
+        ) : null}
+      </HStack>
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import Route from 'lucide-react-native/icons/route';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Server from 'lucide-react-native/icons/server';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { countResults, formatProgress } from '@/lib/fat/results';
+import { countResults, describeFailures, formatProgress } from '@/lib/fat/results';
 import { countStandards } from '@/lib/standards/standards';
 import type { HubSection } from './SectionTile';
 
@@ -22,6 +22,7 @@ export const HUB_SECTIONS: readonly HubSection[] = [
     icon: ListChecks,
     path: 'fat',
     getCount: (data) => formatProgress(countResults(data.fatItems)),
+    getAlert: (data) => describeFailures(countResults(data.fatItems)),
   },
   {
     title: 'Notes',

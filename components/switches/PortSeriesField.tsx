@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useController } from 'react-hook-form';
 import type { FieldBinding } from '@/components/forms/FormFields';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { VStack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { SegmentedField } from '@/components/ui/SegmentedField';
 import { TextField } from '@/components/ui/TextField';
 import { buildPortSeries } from '@/lib/switches/portNames';
 import type { PortSeries } from '@/lib/switches/switchForms';
@@ -21,17 +19,12 @@ export function PortSeriesField<Values extends FieldValues>(
   const trimmedName = series.firstName.trim();
   return (
     <>
-      <VStack gap="xs">
-        <Text variant="caption" color="quiet">
-          Ports
-        </Text>
-        <SegmentedControl
-          label="Ports"
-          options={COUNT_OPTIONS}
-          value={series.count}
-          onChange={(count) => field.onChange({ ...series, count })}
-        />
-      </VStack>
+      <SegmentedField
+        label="Ports"
+        options={COUNT_OPTIONS}
+        value={series.count}
+        onChange={(count) => field.onChange({ ...series, count })}
+      />
       <TextField
         label="First port"
         placeholder="1, 1/A1 or Gi1/0/1"

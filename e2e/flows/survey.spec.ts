@@ -18,9 +18,11 @@ import {
   findAreaCard,
   findQuestion,
   openArea,
+  openCopiedRooms,
   openEmptySurvey,
   openHallEstimate,
   openSampleSurvey,
+  PLENUM_QUESTION,
   pressRoomMenuItem,
   pressSurveyMenuItem,
   selectAnswer,
@@ -160,6 +162,25 @@ test('closing a stop-work action with a note lifts the stop', async ({ page }) =
   await pressButton(page, 'Back');
 
   await expect(findAreaCard(page, 'Hall')).toContainText('3 actions');
+});
+
+test('tapping a copied answer confirms it instead of clearing it', async ({ page }) => {
+  await openCopiedRooms(page);
+  await openArea(page, 'Huddle 2', 'Hazards');
+  const question = findQuestion(page, PLENUM_QUESTION);
+
+  await pressOption(question, 'Yes');
+
+  await expect(question).not.toContainText('Copied, not confirmed');
+  await expect(findOption(question, 'Yes')).toBeChecked();
+});
+
+test('deleting a room warns of its open stop-work item', async ({ page }) => {
+  await openSampleSurvey(page, SCHOOL_HALL);
+
+  await pressRoomMenuItem(page, 'Hall', 'Delete');
+
+  await expect(page.getByText('including a stop-work item that is still open')).toBeVisible();
 });
 
 test('a custom stop-work action stands out on the overview', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { findCard, MEETING_ROOMS, pressButton } from '../support/app';
+import { findCard, MEETING_ROOMS, pressButton, pressRowMenuItem } from '../support/app';
 import type { ScreenEntry } from '../support/screenVariants';
 import { openEmptySection, openSampleSection } from '../support/sections';
 
@@ -12,6 +12,14 @@ export const ENDPOINT_SCREENS: ScreenEntry[] = [
   { name: 'endpoints-video', open: (page) => openSampleSection(page, 'Endpoints', MEETING_ROOMS) },
   { name: 'endpoints-empty', open: (page) => openEmptySection(page, 'Endpoints') },
   { name: 'endpoints-editor', open: openEndpointEditor },
+  {
+    name: 'endpoints-copy',
+    async open(page) {
+      await openSampleSection(page, 'Endpoints');
+      await pressRowMenuItem(page, 'Stage left', 'Copy to other rooms');
+      await pressButton(page, 'Select all');
+    },
+  },
   {
     name: 'endpoints-connector-picker',
     async open(page) {

@@ -3,6 +3,7 @@ import type { ScreenEntry } from '../support/screenVariants';
 import {
   addRooms,
   openArea,
+  openCopiedRooms,
   openEmptySurvey,
   openHallEstimate,
   openSampleSurvey,
@@ -81,6 +82,20 @@ export const SURVEY_SCREENS: ScreenEntry[] = [
     name: 'survey-actions',
     async open(page) {
       await openSampleSurvey(page, SCHOOL_HALL);
+      await pressSurveyMenuItem(page, 'Actions');
+    },
+  },
+  {
+    name: 'survey-gaps-many-rooms',
+    async open(page) {
+      await openCopiedRooms(page);
+      await findCard(page, 'Before you leave').click();
+    },
+  },
+  {
+    name: 'survey-actions-many-rooms',
+    async open(page) {
+      await openCopiedRooms(page);
       await pressSurveyMenuItem(page, 'Actions');
     },
   },

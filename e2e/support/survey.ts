@@ -15,6 +15,7 @@ import {
 import { expect } from './test';
 
 export const ASBESTOS_QUESTION = 'Is asbestos known or suspected';
+export const PLENUM_QUESTION = 'Does the ceiling or floor space carry room air';
 
 /** The card of the question whose wording contains `text`. */
 export const findQuestion = (page: Page, text: string) => page.getByRole('group', { name: text });
@@ -88,4 +89,17 @@ export async function pressSurveyMenuItem(page: Page, itemName: string) {
 export async function pressRoomMenuItem(page: Page, roomName: string, itemName: string) {
   await pressButton(findAreaCard(page, roomName).locator('..'), 'More');
   await pressButton(findOverlay(page), itemName);
+}
+
+/** Creates six rooms with the same action, copied from the first. It ends on the overview. */
+export async function openCopiedRooms(page: Page) {
+  await openEmptySurvey(page);
+  await addRooms(page, 'Huddle', 6);
+  await openArea(page, 'Huddle 1', 'Hazards');
+  await selectAnswer(page, PLENUM_QUESTION, 'Yes');
+  await pressButton(page, 'Back');
+  await pressRoomMenuItem(page, 'Huddle 1', 'Copy to other rooms');
+  await pressButton(page, 'Select all');
+  await pressButton(page, 'Copy to 5 rooms');
+  await expect(findHeading(page, 'Survey')).toBeVisible();
 }

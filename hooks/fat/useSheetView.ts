@@ -2,6 +2,7 @@ import { uniq, xor } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
 import { useProjectTables } from '@/hooks/useProject';
 import { listIds } from '@/lib/db/rows';
+import type { FatItem } from '@/lib/fat/fat';
 import { listDevicesWithItems } from '@/lib/fat/itemGroups';
 import { listSheetRows } from '@/lib/fat/sheetRows';
 import type { SheetRow } from '@/lib/fat/sheetRows';
@@ -15,8 +16,8 @@ interface SheetView {
   toggleDevice(deviceId: string): void;
 }
 
-/** The list's rows for the current filter and expanded devices. */
-export function useSheetView(): SheetView {
+/** The list's rows for the current filter and expanded devices. Untested includes `retestItems`. */
+export function useSheetView(retestItems: readonly FatItem[]): SheetView {
   const tables = useProjectTables(['fatDevices', 'fatItems']);
   const [expandedIds, setExpandedIds] = useState<readonly string[]>([]);
   const [filter, setFilter] = useState<ResultFilter>('all');
@@ -34,7 +35,10 @@ export function useSheetView(): SheetView {
   );
 
   function applyFilter(nextFilter: ResultFilter): void {
-    const matches = tables.fatItems.filter((item) => item.result === nextFilter);
+    const matches = [
+      ...tables.fatItems.filter((item) => item.result === nextFilter),
+      ...(nextFilter === 'untested' ? retestItems : []),
+    ];
     setFilter(nextFilter);
     setRetainedIds(new Set(listIds(matches)));
     if (nextFilter === 'fail') setExpandedIds(uniq(matches.map((item) => item.fatDeviceId)));

@@ -1,26 +1,27 @@
 import { startTransition, useOptimistic } from 'react';
 import { useWrite } from '@/hooks/useWrite';
-import { toSelectedValue } from '@/lib/survey/answers';
-import type { Question } from '@/lib/survey/questions';
+import { getAnswerKey, toSelectedValue } from '@/lib/survey/answers';
+import type { SurveyItem } from '@/lib/survey/area';
 import type { AnswerRecorder } from './useAreaSession';
 
 interface AnswerSelection {
   selectedKey: string | null;
-  /** Selects `key`, or clears the answer when it is already selected. */
+  /** Selects `key`. If it is selected already, this confirms a copied answer and clears any other. */
   toggleKey(key: string, undoMessage?: string): void;
 }
 
-/** Shows a tap at once, and falls back to `storedKey` if its write fails. */
+/** Shows a tap at once, and falls back to the stored answer if its write fails. */
 export function useAnswerSelection(
-  question: Question,
-  storedKey: string | null,
+  { question, answer }: SurveyItem,
   recorder: AnswerRecorder,
 ): AnswerSelection {
   const write = useWrite();
-  const [selectedKey, setSelectedKey] = useOptimistic(storedKey);
+  // Typed text is no key, even when it reads "unknown".
+  const hasTypedText = question.kind === 'text' && answer?.state === 'answered';
+  const [selectedKey, setSelectedKey] = useOptimistic(hasTypedText ? null : getAnswerKey(answer));
 
   function toggleKey(key: string, undoMessage?: string): void {
-    const nextKey = key === selectedKey ? null : key;
+    const nextKey = key === selectedKey && !answer?.copied ? null : key;
     const value = toSelectedValue(question, nextKey);
     recorder.setCurrentQuestion(question);
     startTransition(async () => {

@@ -3,7 +3,7 @@ import type { Row } from '@/lib/db/tables';
 
 export type Contact = Row<'contactPresets'>;
 export type ContactRole = Contact['role'];
-export type ContactDetails = Omit<Contact, 'id' | 'sortOrder'>;
+type ContactDetails = Omit<Contact, 'id' | 'sortOrder'>;
 
 export const CONTACT_ROLE_LABELS: Record<ContactRole, string> = { to: 'To', from: 'From' };
 

@@ -19,7 +19,7 @@ export interface EndpointWithConnectors {
   pickedConnectors: readonly PickedConnector[];
 }
 
-export interface EndpointGroup {
+interface EndpointGroup {
   id: string;
   roomName: string;
   members: EndpointWithConnectors[];

@@ -52,11 +52,18 @@ export function getExpectedValue(item: FatItem, channelsById: ChannelsById): str
   return channel ? formatChannelValue(item.templateKey, channel) : item.expectedValue;
 }
 
+/** True when the item's channel has changed since its result was recorded. */
+export function isOutdated(item: FatItem, channelsById: ChannelsById): boolean {
+  return item.result !== 'untested' && getExpectedValue(item, channelsById) !== item.expectedValue;
+}
+
+export function needsRetest(item: FatItem, channelsById: ChannelsById): boolean {
+  return item.result === 'pass' && isOutdated(item, channelsById);
+}
+
 /** An untested item follows its channel. A result keeps the value that it was tested against. */
 export function describeExpectedValue(item: FatItem, channelsById: ChannelsById): string | null {
   const currentValue = getExpectedValue(item, channelsById);
-  if (item.result === 'untested' || currentValue === item.expectedValue) {
-    return currentValue && `Expected ${currentValue}`;
-  }
+  if (!isOutdated(item, channelsById)) return currentValue && `Expected ${currentValue}`;
   return `Tested against ${item.expectedValue ?? 'no value'}, since changed to ${currentValue ?? 'no value'}`;
 }

@@ -28,12 +28,17 @@ export function formatProgress({ total, untested }: ResultCounts): string {
   return total === 0 ? '0' : `${total - untested}/${total}`;
 }
 
+/** Describes "2 failed", or returns null when nothing has failed. */
+export function describeFailures({ fail }: Pick<ResultCounts, 'fail'>): string | null {
+  return fail > 0 ? `${formatNumber(fail)} failed` : null;
+}
+
 /** Describes "18 of 42 done · 2 failed". */
 export function describeProgress({ total, untested, fail }: ResultCounts): string {
   if (total === 0) return 'No checks yet';
   return joinDetails(
     `${formatNumber(total - untested)} of ${formatNumber(total)} done`,
-    fail > 0 && `${formatNumber(fail)} failed`,
+    describeFailures({ fail }),
   );
 }
 

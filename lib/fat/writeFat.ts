@@ -1,10 +1,11 @@
 import type { Transaction } from '@/lib/db/repository';
 import { indexById, listIds } from '@/lib/db/rows';
-import { appendChildRows, duplicateChildRow, saveChildRow } from '@/lib/projects/childRows';
-import { buildCopyName } from '@/lib/text/copyName';
+import { appendChildRows, saveChildRow } from '@/lib/projects/childRows';
+import { duplicateNamedRow } from '@/lib/projects/duplicateNamedRow';
 import { NO_DEVICE_LINKS, NO_ITEM_LINKS, NO_RESULT } from './fat';
 import type { FatDevice, FatItem, Heading, ItemValues, Result } from './fat';
-import { getExpectedValue } from './linkedChecks';
+import { getExpectedValue, isOutdated } from './linkedChecks';
+import type { ChannelsById } from './linkedChecks';
 import type { Proposal } from './proposals';
 
 export function appendItems(
@@ -28,14 +29,21 @@ export async function applyProposals(
   }
 }
 
+async function loadChannels(
+  transaction: Transaction,
+  items: readonly FatItem[],
+): Promise<ChannelsById> {
+  const channelIds = items.flatMap((item) => item.ampChannelId ?? []);
+  return indexById(await transaction.listRows('ampChannels', { id: channelIds }));
+}
+
 async function saveResults(
   transaction: Transaction,
   items: readonly FatItem[],
   result: Result,
 ): Promise<void> {
   const testedAt = result === 'untested' ? null : new Date().toISOString();
-  const channelIds = items.flatMap((item) => item.ampChannelId ?? []);
-  const channelsById = indexById(await transaction.listRows('ampChannels', { id: channelIds }));
+  const channelsById = await loadChannels(transaction, items);
   await transaction.saveRows(
     'fatItems',
     items.map((item) => ({
@@ -47,14 +55,17 @@ async function saveResults(
   );
 }
 
-/** Records `result`, or returns the item to untested if it has that result already. */
+/** Records `result`. Repeating a result clears it, unless it is outdated: that is a retest. */
 export async function toggleResult(
   transaction: Transaction,
   itemId: string,
   result: Result,
 ): Promise<void> {
   const [item] = await transaction.listRows('fatItems', { id: itemId });
-  if (item) await saveResults(transaction, [item], item.result === result ? 'untested' : result);
+  if (!item) return;
+  const shouldClear =
+    item.result === result && !isOutdated(item, await loadChannels(transaction, [item]));
+  await saveResults(transaction, [item], shouldClear ? 'untested' : result);
 }
 
 export async function passUntestedItems(
@@ -83,11 +94,9 @@ export function duplicateItem(transaction: Transaction, item: FatItem): Promise<
 
 /** The copy is another physical unit, so it has no results, links or expected values. */
 export async function duplicateDevice(transaction: Transaction, device: FatDevice): Promise<void> {
-  const devices = await transaction.listRows('fatDevices', { projectId: device.projectId });
-  const takenNames = devices.map(({ name }) => name);
-  const fatDeviceId = await duplicateChildRow(transaction, 'fatDevices', device, {
+  const fatDeviceId = await duplicateNamedRow(transaction, 'fatDevices', {
+    ...device,
     ...NO_DEVICE_LINKS,
-    name: buildCopyName(device.name, takenNames),
   });
   const itemIds = listIds(await transaction.listRows('fatItems', { fatDeviceId }));
   await transaction.updateRows('fatItems', itemIds, {

@@ -3,7 +3,7 @@ import type { Row } from '@/lib/db/tables';
 import { buildCopyName } from '@/lib/text/copyName';
 import { duplicateChildRow } from './childRows';
 
-type EquipmentTable = 'gear' | 'amps' | 'endpoints' | 'switches';
+type EquipmentTable = 'gear' | 'amps' | 'endpoints' | 'switches' | 'fatDevices';
 
 /** Duplicates `row` and its dependents as "Name (copy)". Returns the id of the copy. */
 export async function duplicateNamedRow(

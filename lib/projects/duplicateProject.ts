@@ -2,6 +2,7 @@ import { NO_BENCH_PROGRESS } from '@/lib/cables/cable';
 import type { Repository } from '@/lib/db/repository';
 import { loadProjectData } from '@/lib/db/snapshots';
 import type { Project, ProjectData } from '@/lib/db/tables';
+import { NO_RESULT } from '@/lib/fat/fat';
 import type { Services } from '@/lib/services';
 import { buildCopyName } from '@/lib/text/copyName';
 import { deleteFiles } from './ownedFiles';
@@ -30,9 +31,7 @@ function clearProgress(data: ProjectData): ProjectData {
     ...data,
     cableRuns: data.cableRuns.map((run) => ({ ...run, ...NO_BENCH_PROGRESS })),
     fatItems: data.fatItems.map((item) =>
-      item.result === 'untested'
-        ? item
-        : { ...item, result: 'untested', note: null, testedAt: null },
+      item.result === 'untested' ? item : { ...item, ...NO_RESULT },
     ),
   };
 }

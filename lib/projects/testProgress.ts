@@ -2,7 +2,7 @@ import type { Repository } from '@/lib/db/repository';
 import { formatCount } from '@/lib/text/phrases';
 import { formatNumber } from '@/lib/units/number';
 
-export interface TestProgress {
+interface TestProgress {
   cableCount: number;
   testedCount: number;
 }

@@ -29,14 +29,19 @@ export function listRoomUses(data: ProjectData, roomId: string): string[] {
   return data.rackSettings.some(isInRoom) ? [...uses, 'the rack'] : uses;
 }
 
-export function describeRoomDeletion(room: Room, uses: readonly string[]): string {
+export function describeRoomDeletion(
+  room: Room,
+  uses: readonly string[],
+  hasOpenStop: boolean,
+): string {
   const usage = `It is used by ${uses.join(', ')}.`;
   if (!room.surveyed) {
     return uses.length > 0
       ? `${usage} Nothing else is deleted, but they lose this place.`
       : 'Nothing uses it.';
   }
-  const loss = 'Its survey answers, notes and actions are deleted.';
+  const stopWarning = hasOpenStop ? ', including a stop-work item that is still open' : '';
+  const loss = `Its survey answers, notes and actions are deleted${stopWarning}.`;
   return uses.length > 0 ? `${loss} ${usage} Those stay, so it remains as a place.` : loss;
 }
 

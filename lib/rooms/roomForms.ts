@@ -27,7 +27,9 @@ export function createAddRoomsSchema(
   const isNew = (name: string): boolean => !surveyedKeys.has(toNameKey(name));
 
   function listNewNames(name: string, count: number): string[] {
-    if (count === 1) return (parseRoomSeries(name) ?? [name]).filter(isNew);
+    const typedSeries = parseRoomSeries(name);
+    if (typedSeries) return typedSeries.filter(isNew);
+    if (count === 1) return [name].filter(isNew);
     return listSeriesNames(name, count + surveyedKeys.size)
       .filter(isNew)
       .slice(0, count);

@@ -70,12 +70,25 @@ export function listAreaActions(
   return [...raisedActions, ...addedActions];
 }
 
+function getGroupKey({ owner, isStop, text }: AreaAction): string {
+  return `${owner}:${isStop}:${toNameKey(text)}`;
+}
+
+/** Lists the distinct notes with which other areas closed the same action. */
+export function listOtherClosingNotes(
+  action: AreaAction,
+  actions: readonly AreaAction[],
+): string[] {
+  const groupKey = getGroupKey(action);
+  const otherActions = actions.filter(
+    (other) => other.area.id !== action.area.id && getGroupKey(other) === groupKey,
+  );
+  return uniq(otherActions.flatMap((other) => other.closingNote ?? []));
+}
+
 /** Orders the groups open before closed, then stop-work first, then by owner. */
 export function groupActions(actions: readonly AreaAction[]): ActionGroup[] {
-  const actionsByKey = groupBy(
-    actions,
-    ({ owner, isStop, text }) => `${owner}:${isStop}:${toNameKey(text)}`,
-  );
+  const actionsByKey = groupBy(actions, getGroupKey);
   const groups = Object.entries(actionsByKey).flatMap(([id, members]): ActionGroup[] => {
     if (!members[0]) return [];
     const { text, owner, isStop } = members[0];

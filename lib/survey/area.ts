@@ -175,3 +175,8 @@ export function getGeneralPhotoTarget({ roomId }: Area): PhotoTarget {
 export function describeProgress({ answeredCount, questionCount }: Progress): string {
   return `${formatNumber(answeredCount)} of ${formatNumber(questionCount)}`;
 }
+
+/** Describes "30 of 34 answered". */
+export function describeAnswered(items: readonly SurveyItem[]): string {
+  return `${describeProgress(countProgress(items))} answered`;
+}

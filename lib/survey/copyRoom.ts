@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit';
 import type { Transaction } from '@/lib/db/repository';
 import { listIds } from '@/lib/db/rows';
 import { loadProjectTables } from '@/lib/db/snapshots';
-import { indexAnswers, isAnswered } from './answers';
+import { indexAnswers, isAnswered, isApplicable } from './answers';
 import type { Answer } from './answers';
 import { buildArea, SURVEY_TABLES } from './area';
 import type { Area } from './area';
@@ -44,8 +44,13 @@ export async function copyRoomAnswers(
   });
 }
 
+/** A hidden follow-up could not be checked, so it stays marked as copied. */
 export async function confirmRoom(transaction: Transaction, roomId: string): Promise<void> {
-  const copies = await transaction.listRows('surveyAnswers', { roomId, copied: true });
+  const answers = await transaction.listRows('surveyAnswers', { roomId });
+  const answersByQuestionId = indexAnswers(answers, roomId);
+  const copies = answers.filter(
+    ({ copied, questionId }) => copied && isApplicable(questionId, answersByQuestionId),
+  );
   await transaction.updateRows('surveyAnswers', listIds(copies), { copied: false });
   await transaction.updateRows('rooms', [roomId], { copyConfirmed: true });
 }

@@ -17,6 +17,7 @@ export const END_HEIGHT_LABELS = {
 };
 
 type Span = keyof typeof SPAN_LABELS;
+type RouteLevel = 'high' | 'low';
 type EndHeight = keyof typeof END_HEIGHT_LABELS;
 
 export const MARGIN_PERCENT = 10;
@@ -40,7 +41,7 @@ export interface RoomGeometry {
   width: number;
   height: number;
   /** Null when the survey does not say at which level the cables run. */
-  routeLevel: 'high' | 'low' | null;
+  routeLevel: RouteLevel | null;
 }
 
 export interface EstimateRoom {
@@ -65,14 +66,19 @@ function measureHorizontal({ geometry: { length, width }, span }: Leg): number {
   return { wall: width / 2, middle: (length + width) / 2, corner: length + width }[span];
 }
 
+export function getEndHeights({ geometry, endHeights }: Leg): number[] {
+  return endHeights.map((end) => (end === 'ceiling' ? geometry.height : FIXED_END_HEIGHTS[end]));
+}
+
+function measureVertical(leg: Leg, routeLevel: RouteLevel): number {
+  const routeHeight = routeLevel === 'high' ? leg.geometry.height : 0;
+  return sumBy(getEndHeights(leg), (endHeight) => Math.abs(routeHeight - endHeight));
+}
+
 /** With no surveyed route level it takes the longer of the two, so that the cable is not short. */
-function measureVertical({ geometry: { height, routeLevel }, endHeights }: Leg): number {
-  const heights = endHeights.map((end) => (end === 'ceiling' ? height : FIXED_END_HEIGHTS[end]));
-  const byLevel = {
-    high: sumBy(heights, (endHeight) => Math.abs(height - endHeight)),
-    low: sumBy(heights, (endHeight) => endHeight),
-  };
-  return routeLevel ? byLevel[routeLevel] : Math.max(byLevel.high, byLevel.low);
+export function getRouteLevel(leg: Leg): RouteLevel {
+  const isLowLonger = measureVertical(leg, 'low') > measureVertical(leg, 'high');
+  return leg.geometry.routeLevel ?? (isLowLonger ? 'low' : 'high');
 }
 
 /** `routeLength` is the measured route between two rooms, or 0 within one room. */
@@ -82,7 +88,7 @@ export function estimateLength(
   unit: ProjectUnit,
 ): Estimate {
   const horizontal = sumBy(legs, measureHorizontal);
-  const vertical = sumBy(legs, measureVertical);
+  const vertical = sumBy(legs, (leg) => measureVertical(leg, getRouteLevel(leg)));
   const slack = 2 * SLACK_PER_END[unit];
   const step = ROUNDING_STEPS[unit];
   // Multiplying by 1.1 would round an exact result up by a whole step.

@@ -15,16 +15,21 @@ export const customQuestionFormSchema = customQuestionRules.extend({
 
 type ActionValues = RowValues<'customActions'>;
 
-/** Moving a closed action to another room reopens it, because actions are closed room by room. */
+/** A closed action reopens when it moves to another room or becomes a stop-work action. */
+function getRetainedNote(
+  storedAction: ActionValues | undefined,
+  { roomId, stop }: Pick<ActionValues, 'roomId' | 'stop'>,
+): string | null {
+  if (storedAction?.roomId !== roomId) return null;
+  return stop && !storedAction.stop ? null : storedAction.closingNote;
+}
+
 export function createCustomActionFormSchema(
   storedAction: ActionValues | undefined,
 ): z.ZodType<ActionValues, Omit<ActionValues, 'closingNote'>> {
   return customActionRules
     .extend({ owner: z.enum(OWNERS), roomId: z.string().nullable(), stop: z.boolean() })
-    .transform((values) => ({
-      ...values,
-      closingNote: storedAction?.roomId === values.roomId ? storedAction.closingNote : null,
-    }));
+    .transform((values) => ({ ...values, closingNote: getRetainedNote(storedAction, values) }));
 }
 
 type RouteValues = RowValues<'measuredRoutes'>;

@@ -1,8 +1,7 @@
 // What is still missing from a survey, for "Before you leave" and the report's first page.
-import { sortBy, uniqBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { PHOTO_SUBJECTS, SUBJECT_LABELS } from '@/lib/photos/photo';
 import type { PhotoSubject } from '@/lib/photos/photo';
-import { formatCount } from '@/lib/text/phrases';
 import { isMeasurement } from './answerText';
 import { countProgress, isBlank } from './area';
 import type { Area, SurveyItem } from './area';
@@ -130,37 +129,4 @@ function listAreaGaps(area: Area, arePhotosAllowed: boolean): Gap[] {
 export function listGaps({ areas, arePhotosAllowed }: Survey): Gap[] {
   const gaps = areas.flatMap((area) => listAreaGaps(area, arePhotosAllowed));
   return sortBy(gaps, [(gap) => GAP_KINDS.indexOf(gap.kind)]);
-}
-
-/** Describes `gap` together with the other gaps of its kind in its area. */
-function describeGap({ kind, area, item }: Gap, gaps: readonly Gap[]): string {
-  const gapCount = gaps.filter((gap) => gap.kind === kind && gap.area === area).length;
-  switch (kind) {
-    case 'unvisited':
-      return `${area.name} ${area.hasUnconfirmedCopy ? 'is copied, not confirmed' : 'has no answers yet'}.`;
-    case 'safety':
-      return `${area.name} has ${formatCount(gapCount, 'open safety question')}.`;
-    case 'measurement':
-      return gapCount === 1 && item?.question.shortName
-        ? `${area.name} has no ${item.question.shortName}.`
-        : `${area.name} needs ${formatCount(gapCount, 'measurement')}.`;
-    case 'photo': {
-      const photoCount = listMissingSubjects(area).length + area.items.filter(needsPhoto).length;
-      return `${area.name} needs ${formatCount(photoCount, 'photo')}.`;
-    }
-    case 'other':
-      return `${area.name} has ${formatCount(gapCount, 'open question')}.`;
-    case 'phone':
-      return 'A phone call can settle the rest.';
-  }
-}
-
-const SUMMARY_SENTENCE_COUNT = 2;
-
-/** Gives "Lobby has no ceiling height. Main hall needs 2 photos." */
-export function summarizeGaps(gaps: readonly Gap[]): string {
-  return uniqBy(gaps, (gap) => gap.kind)
-    .slice(0, SUMMARY_SENTENCE_COUNT)
-    .map((gap) => describeGap(gap, gaps))
-    .join(' ');
 }

@@ -10,7 +10,7 @@ interface SettingChange {
   text: string;
 }
 
-export interface RangeFormValues extends PortRange {
+interface RangeFormValues extends PortRange {
   vlan: SettingChange;
   poe: 'keep' | 'on' | 'off';
   desc: SettingChange;

@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import { endpointSamples } from '@/dev/samples/sections/endpointSamples';
 import { BUILT_IN_CATALOG } from '@/lib/catalog/builtIn';
 import { createCatalog } from '@/lib/catalog/catalog';
+import { loadProjectData } from '@/lib/db/snapshots';
+import { copyEndpointToRooms } from '@/lib/endpoints/copyEndpoint';
 import {
   endpointFormSchema,
   saveEndpoint,
@@ -82,6 +84,38 @@ test('saving an endpoint replaces its connectors', async () => {
   expect(await repository.listRows('endpointConnectors')).toMatchObject([
     { ...XLR_OUTPUT, endpointId: data.endpoints[2].id },
   ]);
+});
+
+describe('copying an endpoint to other rooms', () => {
+  async function copyHallEndpoint(name) {
+    const data = createEndpointJob();
+    const { repository } = await openMemoryRepository(data);
+    await repository.write((transaction) =>
+      copyEndpointToRooms(transaction, { ...data.endpoints[2], name }, data.rooms.slice(1)),
+    );
+    return groupEndpoints(await loadProjectData(repository, data.project.id)).slice(1, 3);
+  }
+
+  test('copies its location and connectors', async () => {
+    const [, store] = await copyHallEndpoint('Plate');
+    expect(store.members).toMatchObject([
+      { endpoint: { location: 'Floor box' }, pickedConnectors: [XLR_INPUT] },
+    ]);
+  });
+
+  test('skips a room that has an endpoint of that name', async () => {
+    expect(listGroupNames(await copyHallEndpoint('display'))).toEqual([
+      ['Lobby', 'Display'],
+      ['Store', 'display'],
+    ]);
+  });
+
+  test.each([
+    ['Hall plate', 'Store plate'],
+    ['Hallway plate', 'Hallway plate'],
+  ])('names a copy of "%s" "%s"', async (name, expectedName) => {
+    expect(listGroupNames(await copyHallEndpoint(name))[1]).toEqual(['Store', expectedName]);
+  });
 });
 
 test('the report prints each endpoint under its room', () => {

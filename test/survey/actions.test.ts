@@ -1,4 +1,10 @@
-import { groupOpenActions, joinAreaNames, summarizeActions } from '@/lib/survey/actions';
+import {
+  groupOpenActions,
+  joinAreaNames,
+  listOtherClosingNotes,
+  summarizeActions,
+} from '@/lib/survey/actions';
+import { createCustomActionFormSchema } from '@/lib/survey/forms';
 import { buildSurvey } from '@/lib/survey/survey';
 import { saveClosingNote } from '@/lib/survey/writeActions';
 import { ASBESTOS, createSurvey, createSurveyJob, storeJob } from './fixtures';
@@ -66,6 +72,15 @@ describe('asbestos closed in one of two rooms', () => {
     expect(listOpenAreaNames(await stored.loadSurvey())).toEqual(['Lobby']);
   });
 
+  test('offers its note to the other', async () => {
+    const { actions } = await stored.loadSurvey();
+
+    expect(actions.map((action) => listOtherClosingNotes(action, actions))).toEqual([
+      [],
+      ['Sampled'],
+    ]);
+  });
+
   test('reopens when its answer changes', async () => {
     await stored.answerQuestion('Hall', ASBESTOS, 'yes');
 
@@ -83,5 +98,24 @@ describe('asbestos closed in one of two rooms', () => {
     await stored.answerQuestion('Lobby', ASBESTOS, 'yes');
 
     expect(listOpenAreaNames(await stored.loadSurvey())).toEqual(['Lobby']);
+  });
+});
+
+describe('editing a closed custom action', () => {
+  const action = {
+    text: 'Isolate the lift.',
+    owner: 'us',
+    roomId: null,
+    stop: false,
+    closingNote: 'Done',
+  };
+  const editAction = (patch) => createCustomActionFormSchema(action).parse({ ...action, ...patch });
+
+  test('keeps it closed when it is reworded', () => {
+    expect(editAction({ text: 'Isolate the stage lift.' }).closingNote).toBe('Done');
+  });
+
+  test.each([{ stop: true }, { roomId: 'hall' }])('reopens it after the change %j', (patch) => {
+    expect(editAction(patch).closingNote).toBeNull();
   });
 });

@@ -4,7 +4,8 @@ import {
   OFFICE_ROOM_CHECKS,
   OFFICE_SITE,
 } from '@/dev/samples/survey/meetingRoomAnswers';
-import { listGaps, summarizeGaps } from '@/lib/survey/gaps';
+import { listGaps } from '@/lib/survey/gaps';
+import { groupGaps, summarizeGaps } from '@/lib/survey/gapSummary';
 import { findNextUnanswered, START_POSITION } from '@/lib/survey/pages';
 import { ASBESTOS, createSurvey } from './fixtures';
 
@@ -36,6 +37,21 @@ describe('Before you leave', () => {
       'other',
       'phone',
     ]);
+  });
+
+  describe('with asbestos unanswered in two rooms', () => {
+    const room = { ...COMPLETE_ROOM, [ASBESTOS]: '' };
+    const gaps = listGaps(createSurvey({ Site: SITE_WITHOUT_PHOTOS, Hall: room, Lobby: room }));
+
+    test('shows the question as one line', () => {
+      expect(groupGaps(gaps)).toMatchObject([
+        { position: { questionId: ASBESTOS }, areas: [{ name: 'Hall' }, { name: 'Lobby' }] },
+      ]);
+    });
+
+    test('counts both in its summary', () => {
+      expect(summarizeGaps(gaps)).toBe('Hall and 1 more have 2 open safety questions.');
+    });
   });
 
   test('asks for no photos where they are banned', () => {

@@ -11,6 +11,8 @@ import { addPhoto, ASBESTOS, createSurveyJob, storeJob } from './fixtures';
 const LENGTH = 'mounting.room_length';
 const WIDTH = 'mounting.room_width';
 const HEIGHT = 'mounting.ceiling_height';
+const GEAR_LOCATION = 'mounting.gear_location';
+const RACK_DEPTH = 'mounting.rack_depth';
 
 test('a new survey has the site and one room, but no place that only a cable names', () => {
   const job = createSurveyJob({});
@@ -27,6 +29,12 @@ describe('adding and renaming', () => {
       'Huddle 3',
       'Huddle 4',
     ]);
+  });
+
+  test('a typed range gives its own rooms, whatever the count', () => {
+    expect(
+      createAddRoomsSchema(rooms).parse({ name: 'Room 201 to 203', count: '3' }).names,
+    ).toEqual(['Room 201', 'Room 202', 'Room 203']);
   });
 
   test('a surveyed room cannot be added again', () => {
@@ -94,6 +102,23 @@ describe('copying a room', () => {
       false,
     ]);
   });
+});
+
+test('confirming a room does not confirm a copied answer that is hidden', async () => {
+  const job = createSurveyJob({
+    Source: { [GEAR_LOCATION]: 'new_rack', [RACK_DEPTH]: '600' },
+    Target: { [GEAR_LOCATION]: 'behind_display' },
+  });
+  const stored = await storeJob(job);
+  const [source, target] = buildSurvey(job.data).rooms;
+  await stored.write((transaction) =>
+    copyRoomAnswers(transaction, stored.projectId, source, [target.id]),
+  );
+
+  await stored.write((transaction) => confirmRoom(transaction, target.id));
+  await stored.answerQuestion('Target', GEAR_LOCATION, 'furniture');
+
+  expect(findItem((await stored.loadSurvey()).rooms[1], RACK_DEPTH).answer.copied).toBe(true);
 });
 
 describe('deleting', () => {

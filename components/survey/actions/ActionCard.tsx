@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -6,6 +7,7 @@ import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { HStack, VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -15,6 +17,11 @@ import { getAnswerNote, isOpenAction } from '@/lib/survey/actions';
 import type { ActionGroup, AreaAction } from '@/lib/survey/actions';
 import { OWNER_LABELS } from '@/lib/survey/wording';
 import { SPACING } from '@/theme/metrics';
+
+/** In a longer list of areas, those with no note to show become chips. */
+const MAX_ROW_COUNT = 3;
+
+const getActionKey = ({ area, source }: AreaAction): string => `${area.id}:${source.id}`;
 
 function AreaRow({ action, onPress }: { action: AreaAction; onPress(): void }): ReactElement {
   const styles = useStyles();
@@ -41,13 +48,17 @@ interface ActionCardProps {
   onOpenMenu(action: AreaAction): void;
 }
 
-/** One action, with a row for each area in which it is open or closed. */
+/** One action, with each area in which it is open or closed. */
 export function ActionCard({
   group: { text, owner, isStop, isOpen, actions },
   onOpenMenu,
 }: ActionCardProps): ReactElement {
   const styles = useStyles();
   const isOpenStop = isStop && isOpen;
+  const [chipActions, rowActions] = partition(
+    actions,
+    (action) => actions.length > MAX_ROW_COUNT && isOpenAction(action) && !getAnswerNote(action),
+  );
   return (
     <Card style={[styles.card, isOpenStop && styles.stop]}>
       <HStack wrap>
@@ -57,12 +68,19 @@ export function ActionCard({
       </HStack>
       <Text variant="strong">{text}</Text>
       <VStack gap="none" role="group" aria-label={text}>
-        {actions.map((action) => (
-          <AreaRow
-            key={`${action.area.id}:${action.source.id}`}
-            action={action}
-            onPress={() => onOpenMenu(action)}
-          />
+        {chipActions.length > 0 ? (
+          <ChipRow wrap>
+            {chipActions.map((action) => (
+              <Chip
+                key={getActionKey(action)}
+                label={action.area.name}
+                onPress={() => onOpenMenu(action)}
+              />
+            ))}
+          </ChipRow>
+        ) : null}
+        {rowActions.map((action) => (
+          <AreaRow key={getActionKey(action)} action={action} onPress={() => onOpenMenu(action)} />
         ))}
       </VStack>
     </Card>

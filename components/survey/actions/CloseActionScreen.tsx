@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { FormTextField } from '@/components/forms/FormFields';
 import { FormScreen } from '@/components/forms/FormScreen';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
+import { useSurvey } from '@/hooks/survey/useSurvey';
 import { useProject } from '@/hooks/useProject';
-import { isOpenAction } from '@/lib/survey/actions';
+import { isOpenAction, listOtherClosingNotes } from '@/lib/survey/actions';
 import type { AreaAction } from '@/lib/survey/actions';
 import { actionClosureRules } from '@/lib/survey/recordRules';
 import { OWNER_LABELS } from '@/lib/survey/wording';
@@ -14,6 +17,7 @@ import { joinDetails } from '@/lib/text/phrases';
 export function CloseActionScreen({ action }: { action: AreaAction }): ReactElement {
   const projectId = useProject().id;
   const { area, source } = action;
+  const previousNotes = listOtherClosingNotes(action, useSurvey().actions);
   const form = useRecordForm({
     draftKey: { formName: 'actionClosures', recordId: `${area.id}/${source.id}`, projectId },
     schema: actionClosureRules,
@@ -41,6 +45,12 @@ export function CloseActionScreen({ action }: { action: AreaAction }): ReactElem
             : undefined
         }
       />
+      {previousNotes.length > 0 ? <SectionHeading title="Use the note from another room" /> : null}
+      <ChipRow wrap>
+        {previousNotes.map((note) => (
+          <Chip key={note} label={note} onPress={() => form.patchValues({ note })} />
+        ))}
+      </ChipRow>
     </FormScreen>
   );
 }

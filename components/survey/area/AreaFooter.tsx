@@ -12,6 +12,7 @@ import { countProgress, getGeneralPhotoTarget } from '@/lib/survey/area';
 import type { Area } from '@/lib/survey/area';
 import { listMissingSubjects } from '@/lib/survey/gaps';
 import { RADIUS } from '@/theme/metrics';
+import { useRoomActions } from '../rooms/useRoomActions';
 
 interface FooterAction {
   label: string;
@@ -21,19 +22,22 @@ interface FooterAction {
 interface AreaFooterProps {
   area: Area;
   session: AreaSession;
-  /** The main action once the area has no questions or photo prompts left. */
+  /** The main action once the area has no questions, copies or photo prompts left. */
   finishAction: FooterAction;
 }
 
 export function AreaFooter({ area, session, finishAction }: AreaFooterProps): ReactElement {
   const styles = useStyles();
   const { showPhotoSources } = useAddPhotos();
+  const { confirmCopy } = useRoomActions();
   const arePhotosAllowed = useArePhotosAllowed();
 
   function getMainAction(): FooterAction {
     const { answeredCount, questionCount } = countProgress(area.items);
     if (answeredCount < questionCount)
       return { label: 'Next unanswered', onPress: session.showNextUnanswered };
+    if (area.hasUnconfirmedCopy)
+      return { label: 'Confirm copied answers', onPress: () => confirmCopy(area) };
     if (
       arePhotosAllowed &&
       session.target.page !== 'photos' &&

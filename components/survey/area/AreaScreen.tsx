@@ -9,7 +9,7 @@ import { navigateBack } from '@/hooks/navigateBack';
 import { useAreaSession } from '@/hooks/survey/useAreaSession';
 import { useFieldErrorCount } from '@/hooks/survey/useFieldErrorCount';
 import { useArea } from '@/hooks/survey/useSurvey';
-import { countProgress, describeProgress, isBlank } from '@/lib/survey/area';
+import { describeAnswered, isBlank } from '@/lib/survey/area';
 import type { Area } from '@/lib/survey/area';
 import type { Position } from '@/lib/survey/pages';
 import { joinDetails } from '@/lib/text/phrases';
@@ -40,13 +40,12 @@ function AreaEditor({
   const target = useDeferredValue(session.target);
   const { errorCount, registerErrorView } = useFieldErrorCount();
   const [isSwitching, setIsSwitching] = useState(false);
-  const progress = countProgress(area.items);
 
   return (
     <Screen
       title={area.name}
       subtitle={joinDetails(
-        `${describeProgress(progress)} answered`,
+        describeAnswered(area.items),
         errorCount === 0 && !isBlank(area) && 'saved',
       )}
       leading={isPane ? null : undefined}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { SelectSheet } from '@/components/ui/SelectField';
 import { useEnsureArea } from '@/hooks/survey/useOpenArea';
 import { useSurvey } from '@/hooks/survey/useSurvey';
-import { countProgress, describeProgress } from '@/lib/survey/area';
+import { describeAnswered } from '@/lib/survey/area';
 
 interface AreaSwitcherProps {
   areaId: string;
@@ -15,7 +15,7 @@ export function AreaSwitcher({ areaId, onSelect, onClosed }: AreaSwitcherProps):
   const options = useSurvey().areas.map(({ id, name, items }) => ({
     value: id,
     label: name,
-    description: `${describeProgress(countProgress(items))} answered`,
+    description: describeAnswered(items),
   }));
   return (
     <SelectSheet

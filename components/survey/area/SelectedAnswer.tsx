@@ -4,7 +4,6 @@ import { toOptions } from '@/components/ui/option';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useAnswerSelection } from '@/hooks/survey/useAnswerSelection';
 import type { AnswerRecorder } from '@/hooks/survey/useAreaSession';
-import { getAnswerKey } from '@/lib/survey/answers';
 import type { SurveyItem } from '@/lib/survey/area';
 import { NO_VALUE_LABELS, YES_NO_LABELS } from '@/lib/survey/wording';
 
@@ -16,11 +15,9 @@ export interface AnswerControlProps {
 }
 
 /** A yes/no or a choice. Tapping the selected answer again clears it. */
-export function SelectedAnswer({
-  item: { question, answer },
-  recorder,
-}: AnswerControlProps): ReactElement {
-  const { selectedKey, toggleKey } = useAnswerSelection(question, getAnswerKey(answer), recorder);
+export function SelectedAnswer({ item, recorder }: AnswerControlProps): ReactElement {
+  const { question } = item;
+  const { selectedKey, toggleKey } = useAnswerSelection(item, recorder);
   if (question.kind !== 'choice') {
     return (
       <SegmentedControl

@@ -11,7 +11,6 @@ import { TextField } from '@/components/ui/TextField';
 import type { TextFieldProps } from '@/components/ui/TextField';
 import { useAutosave } from '@/hooks/forms/useAutosave';
 import { useAnswerSelection } from '@/hooks/survey/useAnswerSelection';
-import { getAnswerKey } from '@/lib/survey/answers';
 import { formatAnswerInput, getLengthUnit, parseTypedAnswer } from '@/lib/survey/answerText';
 import type { Question } from '@/lib/survey/questions';
 import { NO_VALUE_LABELS } from '@/lib/survey/wording';
@@ -35,17 +34,17 @@ function AnswerField({ question, unit, ...fieldProps }: AnswerFieldProps): React
 
 /** A measurement or a text answer, with Unknown and N/A beside it. */
 export function TypedAnswer({
-  item: { question, answer },
+  item,
   recorder,
   shouldFocus,
 }: AnswerControlProps & { shouldFocus: boolean }): ReactElement {
+  const { question, answer } = item;
   const { unit } = recorder;
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [hasDraft, setHasDraft] = useState(false);
   const storedText = formatAnswerInput(question, answer, unit);
-  const storedKey = answer?.state === 'answered' ? null : getAnswerKey(answer);
-  const { selectedKey, toggleKey } = useAnswerSelection(question, storedKey, recorder);
+  const { selectedKey, toggleKey } = useAnswerSelection(item, recorder);
   const autosave = useAutosave({
     initialText: storedText,
     save: (transaction, typedText) =>

@@ -22,7 +22,7 @@ export function AddRoomsScreen(): ReactElement {
   const { control } = form;
   const names = schema.safeParse(useWatch({ control })).data?.names ?? [];
   const isSeries = names.length > 1;
-  const placeNames = rooms.filter((room) => !room.surveyed).map((room) => room.name);
+  const unsurveyedNames = rooms.filter((room) => !room.surveyed).map((room) => room.name);
 
   return (
     <FormScreen
@@ -35,9 +35,11 @@ export function AddRoomsScreen(): ReactElement {
         name="name"
         label="Room name"
         autoFocus
-        suggestions={placeNames}
+        suggestions={unsurveyedNames}
         hint={
-          placeNames.length > 0 ? 'Or survey a place that this project already has:' : undefined
+          unsurveyedNames.length > 0
+            ? 'Or survey a place that this project already has:'
+            : undefined
         }
       />
       <FormStepperField

@@ -9,6 +9,8 @@ import { useProjectStore } from '@/hooks/useProject';
 import { useWrite } from '@/hooks/useWrite';
 import { deleteRoom, describeRoomDeletion, listRoomUses } from '@/lib/rooms/deleteRoom';
 import type { Room } from '@/lib/rooms/rooms';
+import { isOpenAction, listAreaActions } from '@/lib/survey/actions';
+import { buildArea } from '@/lib/survey/area';
 import { confirmRoom } from '@/lib/survey/copyRoom';
 
 interface RoomActions {
@@ -33,14 +35,17 @@ export function useRoomActions(): RoomActions {
   }
 
   function requestDelete(room: Room): void {
-    const uses = listRoomUses(store.getState(), room.id);
+    const data = store.getState();
+    const uses = listRoomUses(data, room.id);
+    const actions = listAreaActions(buildArea(data, room), data.customActions);
+    const hasOpenStop = actions.some((action) => action.isStop && isOpenAction(action));
     const onPress = (): Promise<boolean> =>
       write((transaction) => deleteRoom(transaction, room, uses), {
         undoMessage: `Deleted ${room.name}`,
       });
     showDialog({
       title: `Delete ${room.name}?`,
-      message: describeRoomDeletion(room, uses),
+      message: describeRoomDeletion(room, uses, hasOpenStop),
       actions: [{ label: 'Delete', isDestructive: true, onPress }],
     });
   }

@@ -5,8 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { toOptions } from '@/components/ui/option';
 import { Panel } from '@/components/ui/overlays/Panel';
 import { ScrollBody } from '@/components/ui/screen/ScrollScreen';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import type { SegmentedControlProps } from '@/components/ui/SegmentedControl';
+import { SegmentedField } from '@/components/ui/SegmentedField';
 import { HStack, VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import {
@@ -20,6 +19,7 @@ import { createDefaultLegs } from '@/lib/survey/estimateBasis';
 import type { EstimateBasis } from '@/lib/survey/estimateBasis';
 import { formatLength } from '@/lib/units/length';
 import type { ProjectUnit } from '@/lib/units/length';
+import { LegDrawing } from './LegDrawing';
 
 const ROUTE_LEVEL_TEXTS = {
   high: 'Cables run high in this room.',
@@ -27,18 +27,13 @@ const ROUTE_LEVEL_TEXTS = {
   unknown: 'The survey does not say if cables run high or low, so the longer way is used.',
 };
 
-function LabelledSegments<Value>(props: SegmentedControlProps<Value>): ReactElement {
-  return (
-    <VStack gap="xs">
-      <Text variant="caption" color="quiet">
-        {props.label}
-      </Text>
-      <SegmentedControl {...props} />
-    </VStack>
-  );
+interface LegFieldsProps {
+  leg: Leg;
+  unit: ProjectUnit;
+  onChange(leg: Leg): void;
 }
 
-function LegFields({ leg, onChange }: { leg: Leg; onChange(leg: Leg): void }): ReactElement {
+function LegFields({ leg, unit, onChange }: LegFieldsProps): ReactElement {
   const { name, geometry, span, endHeights } = leg;
   const endLabels = endHeights.length === 1 ? [`End in ${name}`] : ['End A', 'End B'];
   return (
@@ -49,14 +44,15 @@ function LegFields({ leg, onChange }: { leg: Leg; onChange(leg: Leg): void }): R
           {ROUTE_LEVEL_TEXTS[geometry.routeLevel ?? 'unknown']}
         </Text>
       </VStack>
-      <LabelledSegments
+      <LegDrawing leg={leg} unit={unit} />
+      <SegmentedField
         label="How far it runs"
         options={toOptions(SPAN_LABELS)}
         value={span}
         onChange={(nextSpan) => onChange({ ...leg, span: nextSpan })}
       />
       {endLabels.map((label, index) => (
-        <LabelledSegments
+        <SegmentedField
           key={label}
           label={label}
           options={toOptions(END_HEIGHT_LABELS)}
@@ -101,6 +97,7 @@ export function EstimatePanel({ basis, unit, onPick, onClose }: EstimatePanelPro
           <LegFields
             key={leg.name}
             leg={leg}
+            unit={unit}
             onChange={(nextLeg) => setLegs(legs.with(index, nextLeg))}
           />
         ))}

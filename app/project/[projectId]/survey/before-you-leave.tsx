@@ -1,1 +1,1 @@
-export { BeforeYouLeaveScreen as default } from '@/components/survey/BeforeYouLeaveScreen';
+export { BeforeYouLeaveScreen as default } from '@/components/survey/gaps/BeforeYouLeaveScreen';

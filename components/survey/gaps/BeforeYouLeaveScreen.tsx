@@ -1,41 +1,24 @@
 import { countBy } from 'es-toolkit';
-import type { LucideIcon } from 'lucide-react-native';
-import Camera from 'lucide-react-native/icons/camera';
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import DoorOpen from 'lucide-react-native/icons/door-open';
-import Phone from 'lucide-react-native/icons/phone';
-import Ruler from 'lucide-react-native/icons/ruler';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
-import { LinkCard } from '@/components/ui/LinkCard';
 import { ListScreen } from '@/components/ui/screen/ListScreen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { VStack } from '@/components/ui/Stack';
 import { navigateBack } from '@/hooks/navigateBack';
-import { useOpenArea } from '@/hooks/survey/useOpenArea';
 import { useSurvey } from '@/hooks/survey/useSurvey';
 import { GAP_TITLES, listGaps } from '@/lib/survey/gaps';
-import type { GapKind } from '@/lib/survey/gaps';
+import { groupGaps } from '@/lib/survey/gapSummary';
 import { MODE_LABELS } from '@/lib/survey/wording';
 import { joinDetails } from '@/lib/text/phrases';
 import { formatNumber } from '@/lib/units/number';
 import { SPACING } from '@/theme/metrics';
-import { ChecklistDrawing } from './SurveyDrawings';
-
-const GAP_ICONS: Record<GapKind, LucideIcon> = {
-  unvisited: DoorOpen,
-  safety: ShieldAlert,
-  measurement: Ruler,
-  photo: Camera,
-  other: CircleQuestionMark,
-  phone: Phone,
-};
+import { ChecklistDrawing } from '../SurveyDrawings';
+import { GapCard } from './GapCard';
 
 export function BeforeYouLeaveScreen(): ReactElement {
   const survey = useSurvey();
-  const openArea = useOpenArea();
   const gaps = useMemo(() => listGaps(survey), [survey]);
+  const groups = useMemo(() => groupGaps(gaps), [gaps]);
   const countsByKind = countBy(gaps, (gap) => gap.kind);
 
   return (
@@ -45,19 +28,17 @@ export function BeforeYouLeaveScreen(): ReactElement {
         `${MODE_LABELS[survey.settings.mode]} survey`,
         `${formatNumber(gaps.length)} to settle`,
       )}
-      items={gaps}
+      items={groups}
       rowGap={SPACING.sm}
-      renderItem={({ kind, area, text, position }, index) => (
+      renderItem={(group, index) => (
         <VStack>
-          {gaps[index - 1]?.kind === kind ? null : (
-            <SectionHeading title={GAP_TITLES[kind]} value={formatNumber(countsByKind[kind])} />
+          {groups[index - 1]?.kind === group.kind ? null : (
+            <SectionHeading
+              title={GAP_TITLES[group.kind]}
+              value={formatNumber(countsByKind[group.kind])}
+            />
           )}
-          <LinkCard
-            icon={GAP_ICONS[kind]}
-            title={text}
-            description={area.name}
-            onPress={() => openArea(area.id, position)}
-          />
+          <GapCard group={group} />
         </VStack>
       )}
       emptyState={{

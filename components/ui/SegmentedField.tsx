@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { FieldMessage } from './FieldMessage';
+import type { FieldMessageProps } from './FieldMessage';
+import { SegmentedControl } from './SegmentedControl';
+import type { SegmentedControlProps } from './SegmentedControl';
+import { VStack } from './Stack';
+import { Text } from './Text';
+
+/** A `SegmentedControl` with a visible label. */
+export function SegmentedField<Value>({
+  error,
+  hint,
+  ...controlProps
+}: SegmentedControlProps<Value> & FieldMessageProps): ReactElement {
+  return (
+    <VStack gap="xs">
+      <Text variant="caption" color="quiet">
+        {controlProps.label}
+      </Text>
+      <SegmentedControl {...controlProps} />
+      <FieldMessage error={error} hint={hint} />
+    </VStack>
+  );
+}
