@@ -9,7 +9,7 @@ import type { Toast } from './useOverlays';
 import { useServices } from './useServices';
 
 /** Returns a function that shows a toast with Undo. Deleted rows keep their files until it expires. */
-export function useOfferUndo(): (message: string, changes: readonly Change[]) => void {
+function useOfferUndo(): (message: string, changes: readonly Change[]) => void {
   const { repository } = useDatabase();
   const { files } = useServices();
   const { showToast } = useOverlays();
