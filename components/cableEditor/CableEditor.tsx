@@ -5,7 +5,7 @@ import type { FormController } from '@/hooks/forms/useRecordForm';
 import type { Cable } from '@/lib/cables/cable';
 import { CableFormScreen } from './CableFormScreen';
 
-export type CableEditorHandle = Pick<FormController, 'requestLeave'>;
+type CableEditorHandle = Pick<FormController, 'requestLeave'>;
 
 interface CableEditorProps {
   /** Undefined for a new cable. It is read once, so give the editor a `key` that names it. */

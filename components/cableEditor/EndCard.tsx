@@ -14,7 +14,7 @@ import { useCatalog } from '@/hooks/useCatalog';
 import type { CableEnd } from '@/lib/cables/cable';
 import { createEndFormSchema, isEndChosen, toCableEnd } from '@/lib/cables/endForm';
 import type { EndValues } from '@/lib/cables/endForm';
-import { describeEnd, describeHeatshrink } from '@/lib/cables/wording';
+import { describeEnd, describeFerrules, describeHeatshrink } from '@/lib/cables/wording';
 import { SPACING } from '@/theme/metrics';
 
 /** Uses no-break spaces, so that a narrow card never parts the figure from its unit. */
@@ -23,14 +23,21 @@ function keepCutLengthTogether(description: string): string {
 }
 
 function EndSummary({ end }: { end: CableEnd }): ReactElement {
+  const hasTerminalFerrules = end.kind === 'connector' && end.ferruleConductors !== null;
   return (
     <>
       <HStack wrap>
         <EndArt end={end} view="face" width={36} />
         <Text variant="medium" style={styles.name}>
-          {describeEnd(end, useCatalog())}
+          {describeEnd(
+            hasTerminalFerrules ? { ...end, ferruleConductors: null } : end,
+            useCatalog(),
+          )}
         </Text>
       </HStack>
+      {hasTerminalFerrules ? (
+        <Text variant="caption">{`with ${describeFerrules(end)}`}</Text>
+      ) : null}
       <HStack style={styles.heatshrink}>
         {end.hsEnabled ? <ColourSwatch colour={end.hsColour} /> : null}
         <Text variant="caption" color="quiet">
@@ -52,11 +59,11 @@ interface EndCardProps {
 export function EndCard({ title, values, isInvalid, onPress }: EndCardProps): ReactElement {
   const catalog = useCatalog();
   const schema = useMemo(() => createEndFormSchema(catalog), [catalog]);
-  const problem = schema
+  const validationMessage = schema
     .safeParse(values)
     .error?.issues.map(({ message }) => message)
     .join(' ');
-  const error = isInvalid ? problem : undefined;
+  const error = isInvalid ? validationMessage : undefined;
   const boxStyle = useFieldBoxStyle({ hasError: Boolean(error) });
   const isChosen = isEndChosen(values);
   return (
@@ -70,7 +77,7 @@ export function EndCard({ title, values, isInvalid, onPress }: EndCardProps): Re
         </HStack>
         {isChosen ? <EndSummary end={toCableEnd(values)} /> : <Text color="quiet">Choose</Text>}
       </Touchable>
-      <FieldMessage error={error} hint={isChosen ? problem : undefined} />
+      <FieldMessage error={error} hint={isChosen ? validationMessage : undefined} />
     </View>
   );
 }

@@ -2,10 +2,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { FormTextField } from '@/components/forms/FormFields';
 import { FormRoomField } from '@/components/rooms/RoomField';
 import { Card } from '@/components/ui/Card';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Columns } from '@/components/ui/Columns';
 import { Icon } from '@/components/ui/Icon';
 import { VStack } from '@/components/ui/Stack';
@@ -33,6 +35,22 @@ function Summary({ form }: { form: CableForm }): ReactElement {
     </Text>
   ) : (
     <Text color="quiet">Optional</Text>
+  );
+}
+
+function SwapRoomsChip({ form }: { form: CableForm }): ReactElement | null {
+  const [fromRoomId, toRoomId] = useWatch({
+    control: form.control,
+    name: ['fromRoomId', 'toRoomId'],
+  });
+  if (fromRoomId === toRoomId) return null;
+  return (
+    <ChipRow wrap>
+      <Chip
+        label="Swap From and To"
+        onPress={() => form.patchValues({ fromRoomId: toRoomId, toRoomId: fromRoomId })}
+      />
+    </ChipRow>
   );
 }
 
@@ -81,6 +99,7 @@ export function OptionalFields({ form }: { form: CableForm }): ReactElement {
             <FormRoomField control={control} name="fromRoomId" label="From" />
             <FormRoomField control={control} name="toRoomId" label="To" />
           </Columns>
+          <SwapRoomsChip form={form} />
           <FormTextField
             control={control}
             name="note"

@@ -34,7 +34,7 @@ export function CablesHubCard(): ReactElement {
   const cables = useCables();
   const warningsByCableId = useCableWarnings();
   const { pieceCount, length } = sumCables(cables);
-  const tested = sumStepProgress(cables, 'testedCount');
+  const testedProgress = sumStepProgress(cables, 'testedCount');
   const flaggedCables = cables.filter((cable) => listFlags(cable, warningsByCableId).length > 0);
 
   return (
@@ -45,12 +45,15 @@ export function CablesHubCard(): ReactElement {
       <View aria-hidden>
         <CableDrawing cable={cables[0] ?? UNCOLOURED_LEAD} />
       </View>
-      <ProgressBar value={tested.doneCount} total={pieceCount} />
+      <ProgressBar value={testedProgress.doneCount} total={pieceCount} />
       <HStack justify="space-between" wrap>
         <Text variant="caption" color="quiet">
           {pieceCount === 0
             ? 'No cables yet'
-            : joinDetails(formatLength(length, unit), `${formatStepProgress(tested)} tested`)}
+            : joinDetails(
+                formatLength(length, unit),
+                `${formatStepProgress(testedProgress)} tested`,
+              )}
         </Text>
         {flaggedCables.length > 0 ? (
           <Badge tone="caution" label={`${formatNumber(flaggedCables.length)} to check`} />

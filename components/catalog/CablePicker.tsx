@@ -11,11 +11,12 @@ import { ScrollBody } from '@/components/ui/screen/ScrollScreen';
 import { SearchBar } from '@/components/ui/SearchBar';
 import { HStack, VStack } from '@/components/ui/Stack';
 import { useCatalog } from '@/hooks/useCatalog';
+import { getTypeCrossSection } from '@/lib/art/crossSections';
 import type { CableSpec } from '@/lib/catalog/catalog';
 import { SPACING } from '@/theme/metrics';
 import { AddCableButton } from './AddCableButton';
 import { CableSpecList } from './CableSpecList';
-import { CableTypeArt } from './CableTypeArt';
+import { CrossSectionArt } from './CrossSectionArt';
 
 /** Any narrower, and a tile breaks "Microphone" across two lines. */
 const THREE_COLUMN_MIN_WIDTH = 360;
@@ -68,7 +69,7 @@ export function CablePicker({
 
               onPress={() => setTypeId(id)}
             >
-              <CableTypeArt cableTypeId={id} />
+              <CrossSectionArt {...getTypeCrossSection(id)} size={52} />
             </OptionTile>
           ))}
         </Grid>

@@ -1,6 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { ConnectorArt } from '@/components/art/ConnectorArt';
+import { CableSpecArt } from '@/components/catalog/CableSpecArt';
+import { CrossSectionArt } from '@/components/catalog/CrossSectionArt';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -8,37 +10,19 @@ import { RowCard } from '@/components/ui/RowCard';
 import { HStack, VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useCatalog } from '@/hooks/useCatalog';
-import type { CableSpec } from '@/lib/catalog/catalog';
+import { getTypeCrossSection } from '@/lib/art/crossSections';
 import { summarizeEntry } from '@/lib/catalog/details';
 import type { EntryItem } from '@/lib/catalog/listItems';
-import { CrossSection } from './CrossSection';
 import type { EntryActions } from './useEntryActions';
 
 const ART_WIDTH = 84;
 
-/** These types have no cores to draw, so the face of their usual connector stands for them. */
-const FACE_ART_KEYS_BY_CABLE_TYPE: Record<string, string> = {
-  fibre: 'opticalcon-duo',
-  display: 'hdmi',
-  usb: 'usb-a',
-};
-
-function CableArt({ spec }: { spec: CableSpec | undefined }): ReactElement {
-  const artKey = spec && FACE_ART_KEYS_BY_CABLE_TYPE[spec.cableTypeId];
-  return artKey ? <ConnectorArt artKey={artKey} view="face" /> : <CrossSection spec={spec} />;
-}
-
 function EntryArt({ item }: { item: EntryItem }): ReactElement {
-  const catalog = useCatalog();
   switch (item.kind) {
     case 'cableTypes':
-      return (
-        <CableArt
-          spec={catalog.cableSpecs.all.find((spec) => spec.cableTypeId === item.entry.id)}
-        />
-      );
+      return <CrossSectionArt {...getTypeCrossSection(item.entry.id)} />;
     case 'cableSpecs':
-      return <CableArt spec={item.entry} />;
+      return <CableSpecArt spec={item.entry} />;
     case 'connectorFamilies':
       return <ConnectorArt artKey={item.entry.artKey} width={ART_WIDTH} />;
     case 'connectors':

@@ -53,9 +53,9 @@ export function useEntryActions(): EntryActions {
   return {
     openEditor: setEditorRequest,
     openItem(item) {
-      if (item.kind === 'cableTypes') router.push(`/settings/catalog/type/${item.entry.id}`);
+      if (item.kind === 'cableTypes') router.navigate(`/settings/catalog/type/${item.entry.id}`);
       else if (item.kind === 'connectorFamilies')
-        router.push(`/settings/catalog/family/${item.entry.id}`);
+        router.navigate(`/settings/catalog/family/${item.entry.id}`);
       else if (item.entry.builtIn) setBuiltInItem(item);
       else setEditorRequest(item);
     },

@@ -6,7 +6,7 @@ import { StepperField } from '@/components/ui/StepperField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { EndForm } from '@/hooks/cables/useEndForm';
 import { useCatalog } from '@/hooks/useCatalog';
-import type { CableEnd } from '@/lib/cables/cable';
+import { replaceConnector } from '@/lib/cables/endForm';
 import { CONNECTOR_COUNT_LIMITS } from '@/lib/cables/limits';
 import { SPACING } from '@/theme/metrics';
 import { FerruleFields } from './FerruleFields';
@@ -26,24 +26,19 @@ export function ConnectorFields({
   const catalog = useCatalog();
   const { errors, patchValues } = form;
   const { connectorId, gender, hasFerrules } = form.values;
-  const acceptsFerrules = (id: string | null): boolean =>
-    Boolean(catalog.connectors.findById(id)?.hasScrewTerminals);
-
-  function chooseConnector(choice: Pick<CableEnd, 'connectorId' | 'gender'>): void {
-    patchValues({ ...choice, hasFerrules: hasFerrules && acceptsFerrules(choice.connectorId) });
-  }
+  const acceptsFerrules = catalog.connectors.findById(connectorId)?.hasScrewTerminals;
 
   return (
     <>
       <ConnectorBrowser
         value={{ connectorId, gender }}
-        onChange={chooseConnector}
+        onChange={(choice) => patchValues(replaceConnector(form.values, choice, catalog))}
         onChooseFerrule={() => patchValues({ kind: 'ferrule' })}
         onStepChange={onStepChange}
         shortcuts={<UsedEnds onPick={form.submitEnd} />}
       />
       <FieldMessage error={errors.gender?.message} />
-      {acceptsFerrules(connectorId) ? (
+      {acceptsFerrules ? (
         <Card
           style={{ paddingTop: SPACING.xs, paddingBottom: hasFerrules ? SPACING.md : SPACING.xs }}
         >

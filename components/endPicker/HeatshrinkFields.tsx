@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SwatchPicker } from '@/components/colours/SwatchPicker';
 import { Card } from '@/components/ui/Card';
-import { Columns } from '@/components/ui/Columns';
-import { LengthField } from '@/components/ui/LengthField';
-import { toOptions } from '@/components/ui/option';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SmallLengthField } from '@/components/ui/SmallLengthField';
 import { VStack } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { HEATSHRINK_COLOURS } from '@/lib/cables/colours';
@@ -14,8 +11,6 @@ import { changeHeatshrinkUnit } from '@/lib/cables/heatshrinkForm';
 import type { HeatshrinkValues } from '@/lib/cables/heatshrinkForm';
 import { SPACING } from '@/theme/metrics';
 import { HeatshrinkSizeField } from './HeatshrinkSizeField';
-
-const UNIT_OPTIONS = toOptions({ in: 'in', mm: 'mm' });
 
 interface HeatshrinkFieldsProps {
   description?: string;
@@ -45,23 +40,14 @@ export function HeatshrinkFields({
             onChange={(hsSize) => onChange({ hsSize })}
             error={errors?.hsSize?.message}
           />
-          <Columns minColumnWidth={110}>
-            <LengthField
-              label="Cut length"
-              unit={values.hsUnit}
-              value={values.hsLength}
-              onChangeText={(hsLength) => onChange({ hsLength })}
-              error={errors?.hsLength?.message}
-            />
-            <View style={styles.unit}>
-              <SegmentedControl
-                label="Cut length unit"
-                options={UNIT_OPTIONS}
-                value={values.hsUnit}
-                onChange={(unit) => onChange(changeHeatshrinkUnit(values, unit))}
-              />
-            </View>
-          </Columns>
+          <SmallLengthField
+            label="Cut length"
+            unit={values.hsUnit}
+            value={values.hsLength}
+            onChangeText={(hsLength) => onChange({ hsLength })}
+            onChangeUnit={(unit) => onChange(changeHeatshrinkUnit(values, unit))}
+            error={errors?.hsLength?.message}
+          />
           <SwatchPicker
             label="Colour"
             colours={HEATSHRINK_COLOURS}
@@ -78,5 +64,4 @@ export function HeatshrinkFields({
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.xs },
   fields: { paddingBottom: SPACING.xs },
-  unit: { paddingTop: 5 },
 });

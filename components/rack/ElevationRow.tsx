@@ -7,6 +7,7 @@ import { createStylesHook } from '@/hooks/useTheme';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { GearPanel } from './GearPanel';
 import type { GearPanelProps } from './GearPanel';
+import { RackRail } from './RackRail';
 import { FRAME_THICKNESS } from './useRackLayout';
 
 const LONG_PRESS_MS = 350;
@@ -46,24 +47,24 @@ export const ElevationRow = memo(function ElevationRow({
     <GestureDetector gesture={dragGesture} touchAction="pan-y">
       <View
         style={[
-          styles.rails,
-          layout.isCompact && styles.narrowRails,
+          styles.frame,
           isFirst && styles.top,
           isLast && styles.bottom,
           { marginRight: layout.sideColumnWidth },
         ]}
       >
+        <RackRail unitCount={gear.ru} layout={layout} />
         <View style={styles.opening}>
           <GearPanel {...panelProps} />
         </View>
+        <RackRail unitCount={gear.ru} layout={layout} />
       </View>
     </GestureDetector>
   );
 });
 
 const useStyles = createStylesHook((colors) => ({
-  rails: { paddingHorizontal: 14, backgroundColor: colors.line },
-  narrowRails: { paddingHorizontal: FRAME_THICKNESS },
+  frame: { flexDirection: 'row', backgroundColor: colors.line },
   top: {
     paddingTop: FRAME_THICKNESS,
     borderTopLeftRadius: RADIUS.control,
@@ -74,5 +75,5 @@ const useStyles = createStylesHook((colors) => ({
     borderBottomLeftRadius: RADIUS.control,
     borderBottomRightRadius: RADIUS.control,
   },
-  opening: { paddingHorizontal: SPACING.xxs, backgroundColor: colors.shadow },
+  opening: { flex: 1, paddingHorizontal: SPACING.xxs, backgroundColor: colors.page },
 }));

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import {
-  FormLengthField,
   FormStepperField,
   FormSuggestField,
   FormSwitchField,
@@ -10,10 +8,9 @@ import {
 } from '@/components/forms/FormFields';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { Columns } from '@/components/ui/Columns';
-import { toOptions } from '@/components/ui/option';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
+import { SmallLengthField } from '@/components/ui/SmallLengthField';
 import { useChildRowForm } from '@/hooks/projects/useChildRowForm';
 import { useLengthUnit, useProjectTables } from '@/hooks/useProject';
 import { PLUGS } from '@/lib/rack/gear';
@@ -21,9 +18,10 @@ import type { Gear, Plug } from '@/lib/rack/gear';
 import { GEAR_NAME_TABLES, suggestGearNames } from '@/lib/rack/gearNames';
 import { PLUG_COUNT_LIMITS, RU_LIMITS } from '@/lib/rack/limits';
 import { createGearFormSchema, toGearFormValues } from '@/lib/rack/rackForms';
+import { changeInputUnit } from '@/lib/units/changeInputUnit';
 import { getSmallUnit } from '@/lib/units/length';
+import type { SmallUnit } from '@/lib/units/length';
 
-const UNIT_OPTIONS = toOptions({ in: 'in', mm: 'mm' });
 const PLUG_OPTIONS = (Object.keys(PLUGS) as Plug[]).map((value) => ({ value, ...PLUGS[value] }));
 
 export function GearEditor({ gear }: { gear: Gear | undefined }): ReactElement {
@@ -36,7 +34,14 @@ export function GearEditor({ gear }: { gear: Gear | undefined }): ReactElement {
   });
   const { control } = form;
   const { field: unitField } = useController({ control, name: 'depth.unit' });
+  const { field: depthField, fieldState: depthState } = useController({
+    control,
+    name: 'depth.text',
+  });
   const { field: plugField, fieldState: plugState } = useController({ control, name: 'plug' });
+
+  const changeDepthUnit = (unit: SmallUnit): void =>
+    form.patchValues({ depth: changeInputUnit(form.getValues('depth'), unit, gear?.depth) });
 
   // The count is hidden without a plug, so it must not keep a value that fails validation.
   const changePlug = (plug: Plug): void =>
@@ -59,17 +64,14 @@ export function GearEditor({ gear }: { gear: Gear | undefined }): ReactElement {
         {...RU_LIMITS}
         hint="Use 0 for gear that stands beside the rack, such as a power strip."
       />
-      <Columns>
-        <FormLengthField control={control} name="depth.text" label="Depth" unit={unitField.value} />
-        <View style={styles.unitControl}>
-          <SegmentedControl
-            label="Depth unit"
-            options={UNIT_OPTIONS}
-            value={unitField.value}
-            onChange={unitField.onChange}
-          />
-        </View>
-      </Columns>
+      <SmallLengthField
+        label="Depth"
+        unit={unitField.value}
+        value={depthField.value}
+        onChangeText={depthField.onChange}
+        onChangeUnit={changeDepthUnit}
+        error={depthState.error?.message}
+      />
       <FormSwitchField
         control={control}
         name="rackScrews"
@@ -106,5 +108,3 @@ export function GearEditor({ gear }: { gear: Gear | undefined }): ReactElement {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ unitControl: { paddingTop: 5 } });

@@ -55,7 +55,7 @@ export function GearPanel({
         onPress={isDragged ? undefined : () => actions.openEditor(gear)}
         // A long press on mounted gear starts a drag instead.
         onLongPress={gear.ru === 0 ? () => actions.openMenu(gear) : undefined}
-        style={[styles.panel, gear.ru === 0 && styles.outlined, isDragged && styles.dragged]}
+        style={[styles.panel, isDragged && styles.dragged]}
       >
         <VStack gap="none" grow>
           <HStack gap="xs">
@@ -102,11 +102,10 @@ const useStyles = createStylesHook((colors) => ({
     paddingLeft: 22,
     paddingRight: 46,
     borderWidth: 1,
-    borderColor: colors.card,
+    borderColor: colors.line,
     borderRadius: 3,
     backgroundColor: colors.card,
   },
-  outlined: { borderColor: colors.line },
   dragged: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   screw: {
     position: 'absolute',

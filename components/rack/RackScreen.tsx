@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useGearDrag } from '@/hooks/rack/useGearDrag';
 import { useOpenProjectScreen } from '@/hooks/useOpenProjectScreen';
 import { useProject, useProjectTables } from '@/hooks/useProject';
+import { ColorSchemeContext } from '@/hooks/useTheme';
 import type { Gear } from '@/lib/rack/gear';
 import { buildRackPlan, RACK_PLAN_TABLES } from '@/lib/rack/rackPlan';
 import { ElevationRow } from './ElevationRow';
@@ -32,6 +33,11 @@ const RACK_DRAWING = (
 
 /** A plan with only 0 RU gear has no list rows, but is not empty. */
 const WITHOUT_EMPTY_STATE = { ListEmptyComponent: null };
+
+/** Racks and gear are black, so the elevation uses the dark scheme in either appearance. */
+function RackColors({ children }: { children: ReactElement }): ReactElement {
+  return <ColorSchemeContext value="dark">{children}</ColorSchemeContext>;
+}
 
 export function RackScreen(): ReactElement {
   const project = useProject();
@@ -57,7 +63,11 @@ export function RackScreen(): ReactElement {
             gear={zeroRuGear}
             rackRu={summary.totalRu}
             layout={layout}
-            renderPanel={(gear) => <GearPanel {...getPanelProps(gear)} />}
+            renderPanel={(gear) => (
+              <RackColors>
+                <GearPanel {...getPanelProps(gear)} />
+              </RackColors>
+            )}
           />
         ) : null}
       </View>
@@ -86,13 +96,15 @@ export function RackScreen(): ReactElement {
         items={displayedGear}
         rowGap={0}
         renderItem={(gear, index) => (
-          <ElevationRow
-            {...getPanelProps(gear)}
-            {...dragHandlers}
-            isDragged={gear.id === draggedId}
-            isFirst={index === 0}
-            isLast={index === displayedGear.length - 1}
-          />
+          <RackColors>
+            <ElevationRow
+              {...getPanelProps(gear)}
+              {...dragHandlers}
+              isDragged={gear.id === draggedId}
+              isFirst={index === 0}
+              isLast={index === displayedGear.length - 1}
+            />
+          </RackColors>
         )}
         listHeader={hasGear ? <RackSummaryCard plan={plan} /> : null}
         listFooter={hasGear ? listFooter : null}

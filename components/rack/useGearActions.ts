@@ -8,21 +8,15 @@ import type { ChildRowConfig } from '@/components/projects/useChildRowActions';
 import type { MenuItem } from '@/hooks/useOverlays';
 import { useProjectStore } from '@/hooks/useProject';
 import { useWrite } from '@/hooks/useWrite';
-import { duplicateChildRow, moveChildRow } from '@/lib/projects/childRows';
+import { moveChildRow } from '@/lib/projects/childRows';
+import { duplicateNamedRow } from '@/lib/projects/duplicateNamedRow';
 import type { Gear } from '@/lib/rack/gear';
-import { buildCopyName } from '@/lib/text/copyName';
 
 const GEAR_ROWS: ChildRowConfig<'gear'> = {
   table: 'gear',
   editorPath: 'gear',
   getName: (gear) => gear.name,
-  async duplicate(transaction, gear) {
-    const allGear = await transaction.listRows('gear', { projectId: gear.projectId });
-    const takenNames = allGear.map((item) => item.name);
-    await duplicateChildRow(transaction, 'gear', gear, {
-      name: buildCopyName(gear.name, takenNames),
-    });
-  },
+  duplicate: (transaction, gear) => duplicateNamedRow(transaction, 'gear', gear),
 };
 
 export interface GearActions {

@@ -1,19 +1,18 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import type { FieldValues } from 'react-hook-form';
-import { useController } from 'react-hook-form';
-import type { FieldBinding } from '@/components/forms/FormFields';
 import { Overlay } from '@/components/ui/overlays/Overlay';
 import { PickerField } from '@/components/ui/PickerField';
 import { useProjectRows } from '@/hooks/useProject';
 import { formatLabel } from '@/lib/cables/labels';
 import { CableLinkPicker } from './CableLinkPicker';
 
-export function CableLinkField<Values extends FieldValues>(
-  binding: FieldBinding<Values>,
-): ReactElement {
-  const { field } = useController(binding);
-  const cable = useProjectRows('cableRuns').find((run) => run.id === field.value);
+interface CableLinkFieldProps {
+  cableId: string | null;
+  onChange(cableId: string | null): void;
+}
+
+export function CableLinkField({ cableId, onChange }: CableLinkFieldProps): ReactElement {
+  const cable = useProjectRows('cableRuns').find((run) => run.id === cableId);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -21,14 +20,15 @@ export function CableLinkField<Values extends FieldValues>(
         label="Cable"
         valueText={cable && formatLabel(cable)}
         placeholder="None"
+        hint="Optional. It fills in what it can below."
         onPress={() => setIsOpen(true)}
       />
       {isOpen ? (
         <Overlay title="Cable" onClosed={() => setIsOpen(false)}>
           {(close) => (
             <CableLinkPicker
-              cableId={field.value}
-              onPick={(cableId) => close(() => field.onChange(cableId))}
+              cableId={cableId}
+              onPick={(pickedId) => close(() => onChange(pickedId))}
               onClose={close}
             />
           )}

@@ -1,14 +1,17 @@
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { FormSelectField, FormSuggestField, FormTextField } from '@/components/forms/FormFields';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { Button } from '@/components/ui/Button';
 import { toOptions } from '@/components/ui/option';
 import { useChildRowForm } from '@/hooks/projects/useChildRowForm';
 import { useKnownNames } from '@/hooks/projects/useKnownNames';
+import { useCatalog } from '@/hooks/useCatalog';
 import { useOverlays } from '@/hooks/useOverlays';
 import { useProjectTables } from '@/hooks/useProject';
 import { listDistinctNames } from '@/lib/projects/knownNames';
+import { fillFromCable } from '@/lib/routing/fillFromCable';
 import { routeFormSchema, toRouteFormValues } from '@/lib/routing/routeForm';
 import { describeRoute } from '@/lib/routing/routeGroups';
 import type { Route } from '@/lib/routing/routeGroups';
@@ -28,7 +31,8 @@ interface RouteEditorProps {
 }
 
 export function RouteEditor({ route, initialSource }: RouteEditorProps): ReactElement {
-  const { routes, cableRuns } = useProjectTables(['routes', 'cableRuns']);
+  const { routes, cableRuns, rooms } = useProjectTables(['routes', 'cableRuns', 'rooms']);
+  const catalog = useCatalog();
   const { showToast } = useOverlays();
   const knownNames = useKnownNames();
   const suggestions = useMemo(() => {
@@ -47,6 +51,13 @@ export function RouteEditor({ route, initialSource }: RouteEditorProps): ReactEl
         : { ...values, cableRunId: null },
   });
   const { control } = form;
+  const cableId = useWatch({ control, name: 'cableRunId' });
+
+  function linkCable(cableRunId: string | null): void {
+    const cable = cableRuns.find(({ id }) => id === cableRunId);
+    const filledFields = cable && fillFromCable(form.getValues(), cable, { rooms, catalog });
+    form.patchValues({ ...filledFields, cableRunId });
+  }
 
   const saveAndStartNext = (): Promise<void> =>
     form.submitAndContinue((savedRoute) => {
@@ -64,6 +75,7 @@ export function RouteEditor({ route, initialSource }: RouteEditorProps): ReactEl
         )
       }
     >
+      <CableLinkField cableId={cableId} onChange={linkCable} />
       <FormSuggestField control={control} name="source" label="Source" suggestions={suggestions} />
       <FormSuggestField
         control={control}
@@ -72,7 +84,6 @@ export function RouteEditor({ route, initialSource }: RouteEditorProps): ReactEl
         suggestions={suggestions}
       />
       <FormSelectField control={control} name="signal" label="Signal" options={SIGNAL_OPTIONS} />
-      <CableLinkField control={control} name="cableRunId" />
       <FormTextField
         control={control}
         name="note"

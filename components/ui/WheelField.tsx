@@ -1,4 +1,5 @@
 import WheelPicker from '@quidone/react-native-wheel-picker';
+import type { PickerItem, RenderItemContainer } from '@quidone/react-native-wheel-picker';
 import { clamp, range } from 'es-toolkit';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -7,15 +8,19 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { createStylesHook } from '@/hooks/useTheme';
 import { SPACING } from '@/theme/metrics';
-import { TEXT_STYLES } from '@/theme/typography';
 import { FieldMessage } from './FieldMessage';
 import type { FieldMessageProps } from './FieldMessage';
 import { useFieldBoxStyle } from './fieldStyles';
 import { IconButton } from './IconButton';
 import { HStack } from './Stack';
 import { Text } from './Text';
+import { WheelItem } from './WheelItem';
 
 const ITEM_HEIGHT = 36;
+
+const renderItem: RenderItemContainer<PickerItem<number | null>> = ({ key, item, index }) => (
+  <WheelItem key={key} label={item.label} index={index} />
+);
 
 interface WheelFieldProps extends FieldMessageProps {
   label: string;
@@ -74,7 +79,7 @@ export function WheelField({
             onValueChanged={({ item }) => onChange(item.value)}
             itemHeight={Math.round(ITEM_HEIGHT * fontScale)}
             visibleItemCount={3}
-            itemTextStyle={styles.item}
+            renderItemContainer={renderItem}
             overlayItemStyle={styles.selection}
           />
         </View>
@@ -103,7 +108,6 @@ export function WheelField({
 const useStyles = createStylesHook((colors) => ({
   box: { flexDirection: 'column', alignItems: 'stretch', paddingTop: SPACING.sm },
   wheel: { marginHorizontal: SPACING.sm, overflow: 'hidden' },
-  item: { fontFamily: TEXT_STYLES.strong.fontFamily, fontSize: 18, color: colors.ink },
   selection: { backgroundColor: colors.accent, opacity: 0.12 },
   button: { flex: 1 },
 }));

@@ -5,6 +5,7 @@ import {
   openEmptyProject,
   openSampleProject,
   pressButton,
+  pressOption,
   pressRowMenuItem,
   pressTab,
   reloadApp,
@@ -119,6 +120,16 @@ test.describe('on a tablet', () => {
     await pressButton(page, 'Save');
     await expect(findCableRow(page, 'MIC-01…08')).toContainText('520 ft');
     await expect(findField(page, 'Length each')).toHaveValue('65');
+  });
+
+  test('a length typed in feet survives a change of the project to metres', async ({ page }) => {
+    await pressTab(page, 'Hub');
+    await pressButton(page, 'Edit project');
+    await pressOption(page, 'Metres (m)');
+    await pressButton(page, 'Save');
+    await pressTab(page, 'Cables');
+    await pressButton(page, 'Save');
+    await expect(findCableRow(page, 'MIC-01…08')).toContainText('8 × 19.812 m');
   });
 
   test('opening another row asks about unsaved changes', async ({ page }) => {

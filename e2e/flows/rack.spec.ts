@@ -5,6 +5,7 @@ import {
   findHeading,
   MEETING_ROOMS,
   pressButton,
+  pressOption,
   pressRowMenuItem,
   pressTab,
   reloadApp,
@@ -69,6 +70,14 @@ test('gear is added, edited, reloaded, printed, deleted and restored', async ({ 
   await expect(findHeading(page, 'No gear yet')).toBeVisible();
   await pressButton(page, 'Undo');
   await expect(findCard(page, 'Amp <mains>')).toBeVisible();
+});
+
+test('changing the unit of a stored depth converts it', async ({ page }) => {
+  await openSampleSection(page, 'Rack');
+  await findCard(page, 'Network switch').first().click();
+  await pressOption(page, 'mm');
+  await pressButton(page, 'Save');
+  await expect(findCard(page, 'Network switch')).toContainText('254 mm');
 });
 
 test('a 7 A amp and two copies of it show both circuit counts and a split', async ({ page }) => {

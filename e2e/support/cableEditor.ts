@@ -12,7 +12,7 @@ import {
 } from './app';
 import { expect } from './test';
 
-export interface EndInput {
+interface EndInput {
   /** The tiles to tap, such as ['XLR', 'XLR 3']. Omit it for a ferrule end. */
   path?: string[];
   /** Omit it where the connector has only one. */
@@ -49,7 +49,7 @@ export const findPickerField = (page: Page, label: string) =>
 export const findSwitch = (page: Page, label: string) =>
   page.getByRole('switch', { name: toPrefixPattern(label) });
 
-export async function chooseCable(page: Page, typeName: string, cableName: string) {
+async function chooseCable(page: Page, typeName: string, cableName: string) {
   await findPickerField(page, 'Cable type').click();
   await pressButton(findOverlay(page), typeName);
   await findOverlay(page).getByRole('searchbox').fill(`${typeName} ${cableName}`);
@@ -75,7 +75,7 @@ export async function fillHeatshrink(
 }
 
 /** Changes only what `end` names, so `{ heatshrink }` alone keeps a lead's connector. */
-export async function setEnd(page: Page, title: 'End A' | 'End B', end: EndInput) {
+async function setEnd(page: Page, title: 'End A' | 'End B', end: EndInput) {
   await findPickerField(page, title).click();
   const picker = page.getByRole('dialog', { name: title });
   for (const tileName of end.path ?? [])

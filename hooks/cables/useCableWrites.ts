@@ -1,11 +1,17 @@
 import { useMemo } from 'react';
+import { useCatalog } from '@/hooks/useCatalog';
 import { useProjectStore } from '@/hooks/useProject';
 import { useWrite } from '@/hooks/useWrite';
 import { describeCables } from '@/lib/cableList/wording';
-import { duplicateCable, moveCables, saveOwnOrder } from '@/lib/cableList/writeCableList';
+import {
+  applyBulkChange,
+  duplicateCable,
+  moveCables,
+  saveOwnOrder,
+} from '@/lib/cableList/writeCableList';
 import type { Cable, CableDesign, CableRun } from '@/lib/cables/cable';
 import { formatLabel } from '@/lib/cables/labels';
-import { addCables, deleteCables, updateCables } from '@/lib/cables/writeCables';
+import { addCables, deleteCables } from '@/lib/cables/writeCables';
 import { listIds } from '@/lib/db/rows';
 
 /** Each write offers Undo, and resolves to whether it committed. */
@@ -20,6 +26,7 @@ interface CableWrites {
 
 export function useCableWrites(): CableWrites {
   const write = useWrite();
+  const catalog = useCatalog();
   const store = useProjectStore();
   return useMemo<CableWrites>(() => {
     const projectId = store.getState().project.id;
@@ -35,7 +42,7 @@ export function useCableWrites(): CableWrites {
           undoMessage: `Duplicated ${formatLabel(cable)}`,
         }),
       updateCables: (cables, patch) =>
-        write((transaction) => updateCables(transaction, listIds(cables), patch), {
+        write((transaction) => applyBulkChange(transaction, cables, patch, catalog), {
           undoMessage: `Changed ${describeCables(cables)}`,
         }),
       moveCables: (cables, nextId) =>
@@ -52,5 +59,5 @@ export function useCableWrites(): CableWrites {
           undoMessage: `Deleted ${describeCables(cables)}`,
         }),
     };
-  }, [write, store]);
+  }, [write, catalog, store]);
 }

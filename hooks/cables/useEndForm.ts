@@ -10,6 +10,7 @@ import {
   createBlankEndValues,
   createEndFormSchema,
   isEndChosen,
+  restoreClearedConnector,
   toEndValues,
 } from '@/lib/cables/endForm';
 import type { EndValues } from '@/lib/cables/endForm';
@@ -60,8 +61,7 @@ export function useEndForm(
   function patchValues(patch: Partial<EndValues>): void {
     const nextValues = { ...getValues(), ...patch };
     reset(nextValues, { keepErrors: true });
-    // Browsing the families and then closing leaves the end as it was.
-    onChange?.(isEndChosen(nextValues) ? nextValues : defaultValues);
+    onChange?.(restoreClearedConnector(nextValues, defaultValues));
   }
 
   // A second tap on Done must not apply the end again.

@@ -67,14 +67,14 @@ export function getEndDrawing(end: DrawableEnd, catalog: Catalog, view: ArtView 
   if (!definition || view === 'face') return getConnectorDrawing(artKey, end.gender, view);
 
   const hasFerrules = end.ferruleAwg !== null || end.ferruleConductors !== null;
-  const single = hasFerrules
+  const connectorDrawing = hasFerrules
     ? getDrawing(`ferruled-${artKey}-${end.gender}`, view, () =>
         drawFerruledSide(definition, end.gender),
       )
     : getConnectorDrawing(artKey, end.gender);
   return end.connectorCount > 1
-    ? getDrawing(`fan-${end.connectorCount}-${single.key}`, view, () =>
-        drawFanOut(single.figure, end.connectorCount),
+    ? getDrawing(`fan-${end.connectorCount}-${connectorDrawing.key}`, view, () =>
+        drawFanOut(connectorDrawing.figure, end.connectorCount),
       )
-    : single;
+    : connectorDrawing;
 }

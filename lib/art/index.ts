@@ -1,9 +1,5 @@
-import { ART_DEFINITIONS } from './families';
-
 export { mirrorDrawing } from './drawing';
 export type { ArtView, Drawing } from './drawing';
 export { getConnectorDrawing, getEndDrawing } from './endDrawing';
 export type { DrawableEnd } from './endDrawing';
 export { renderSvgSymbol, renderSvgUse } from './svgMarkup';
-
-export const ART_KEYS: readonly string[] = [...ART_DEFINITIONS.keys()];

@@ -26,17 +26,17 @@ export function flattenFigure(figure: Figure): Shape[] {
   return 'layer' in figure ? [figure] : figure.flatMap(flattenFigure);
 }
 
-function createPen(layer: Layer): (...paths: string[]) => Shape {
+function createShapeFactory(layer: Layer): (...paths: string[]) => Shape {
   return (...paths) => ({ layer, segments: parsePath(paths.join('')) });
 }
 
-export const drawOutline = createPen('outline');
-export const drawDetail = createPen('detail');
-export const drawHairline = createPen('hairline');
-export const drawDashed = createPen('dashed');
-export const drawSolid = createPen('solid');
-export const markJacket = createPen('jacket');
-export const markCollar = createPen('collar');
+export const drawOutline = createShapeFactory('outline');
+export const drawDetail = createShapeFactory('detail');
+export const drawHairline = createShapeFactory('hairline');
+export const drawDashed = createShapeFactory('dashed');
+export const drawSolid = createShapeFactory('solid');
+export const markJacket = createShapeFactory('jacket');
+export const markCollar = createShapeFactory('collar');
 
 export function traceRect(x: number, y: number, width: number, height: number, radius = 0): string {
   if (radius === 0) return `M${x} ${y}h${width}v${height}h${-width}z`;

@@ -75,8 +75,8 @@ export function addReflection(figure: Figure): Figure {
 }
 
 /** Repeats a figure that is drawn on the axis at each y. */
-export function repeatAtRows(figure: Figure, ys: readonly number[]): Figure {
-  return ys.map((y) => moveFigure(figure, 0, y - AXIS));
+export function repeatAtRows(figure: Figure, rowPositions: readonly number[]): Figure {
+  return rowPositions.map((y) => moveFigure(figure, 0, y - AXIS));
 }
 
 const THINNER_LAYERS: Partial<Record<Layer, Layer>> = {

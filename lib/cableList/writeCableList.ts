@@ -1,11 +1,12 @@
 // `runs` is always every cable run of the project, as stored and in the user's own order.
 import { partition } from 'es-toolkit';
-import type { Cable, CableRun } from '@/lib/cables/cable';
+import type { Cable, CableDesign, CableRun } from '@/lib/cables/cable';
 import { splitCableRows } from '@/lib/cables/cableRows';
 import { createLabelAllocator } from '@/lib/cables/labels';
-import { addCables } from '@/lib/cables/writeCables';
+import { addCables, updateCables } from '@/lib/cables/writeCables';
+import type { Catalog } from '@/lib/catalog/catalog';
 import type { Transaction } from '@/lib/db/repository';
-import { indexById } from '@/lib/db/rows';
+import { indexById, listIds } from '@/lib/db/rows';
 import { saveRowOrder } from '@/lib/projects/childRows';
 
 /** A narrower gap renumbers the whole list, well before floating point runs out of digits. */
@@ -64,4 +65,21 @@ export function saveOwnOrder(
   const runsById = indexById(runs);
   const orderedRuns = orderedIds.flatMap((id) => runsById.get(id) ?? []);
   return saveRowOrder(transaction, 'cableRuns', orderedRuns);
+}
+
+/** As in Cable Detail, `bought` follows a new cable unless the user had overridden the old one's default. */
+export async function applyBulkChange(
+  transaction: Transaction,
+  cables: readonly Cable[],
+  patch: Partial<CableDesign>,
+  { cableSpecs }: Catalog,
+): Promise<void> {
+  if (!patch.cableSpecId) return updateCables(transaction, listIds(cables), patch);
+  const bought = cableSpecs.getById(patch.cableSpecId).isUsuallyBought;
+  const [defaultCables, overriddenCables] = partition(
+    cables,
+    (cable) => cable.bought === cableSpecs.getById(cable.cableSpecId).isUsuallyBought,
+  );
+  await updateCables(transaction, listIds(defaultCables), { ...patch, bought });
+  await updateCables(transaction, listIds(overriddenCables), patch);
 }

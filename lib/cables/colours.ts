@@ -1,7 +1,7 @@
 // A colour is stored as its display word, or as the user's own text.
 import { toNameKey } from '@/lib/text/search';
 
-export interface ColourPaint {
+interface ColourPaint {
   hex: string;
   /** The second colour of a striped sleeve or jacket. */
   stripeHex?: string;

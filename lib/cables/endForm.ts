@@ -35,12 +35,29 @@ export function createBlankEndValues(defaultHeatshrink: Heatshrink): EndValues {
   return toEndValues({ ...BLANK_END, ...defaultHeatshrink }, defaultHeatshrink);
 }
 
+/** Sets or clears the connector. One without screw terminals switches the ferrules off. */
+export function replaceConnector(
+  values: EndValues,
+  choice: Pick<CableEnd, 'connectorId' | 'gender'>,
+  catalog: Catalog,
+): EndValues {
+  const connector = catalog.connectors.findById(choice.connectorId);
+  const hasFerrules = values.hasFerrules && (connector?.hasScrewTerminals ?? true);
+  return { ...values, ...choice, hasFerrules };
+}
+
+/** While the user browses the families, the end keeps the connector of `initialValues`. */
+export function restoreClearedConnector(values: EndValues, initialValues: EndValues): EndValues {
+  const { kind, connectorId, gender, hasFerrules } = initialValues;
+  return isEndChosen(values) ? values : { ...values, kind, connectorId, gender, hasFerrules };
+}
+
 /** Returns the same end with the mating connector. A ferrule end is its own mate. */
 export function toMatingEndValues(values: EndValues, catalog: Catalog): EndValues {
   const connector = catalog.connectors.findById(values.connectorId);
   if (!connector?.genders.includes(values.gender)) return values;
   const mate = findMate(connector, values.gender, catalog);
-  return { ...values, connectorId: mate.connector.id, gender: mate.gender };
+  return replaceConnector(values, { connectorId: mate.connector.id, gender: mate.gender }, catalog);
 }
 
 function parseConnectorCount(text: string): number {

@@ -1,6 +1,7 @@
 // Heatshrink as a form holds it. The End Picker and Standards both edit these values.
 import type { z } from 'zod';
 import { parseLengthField } from '@/lib/forms/fields';
+import { changeInputUnit } from '@/lib/units/changeInputUnit';
 import { formatLengthInput } from '@/lib/units/length';
 import type { SmallUnit } from '@/lib/units/length';
 import type { ParseResult } from '@/lib/units/number';
@@ -28,16 +29,16 @@ export function toHeatshrinkValues(heatshrink: Heatshrink): HeatshrinkValues {
   };
 }
 
-/** A stored length is converted. A number just typed is kept, because its unit was still to come. */
 export function changeHeatshrinkUnit(
   { hsLength, hsStoredLength, hsUnit }: HeatshrinkValues,
   nextUnit: SmallUnit,
 ): Partial<HeatshrinkValues> {
-  const showsStoredLength = hsLength === formatLengthInput(hsStoredLength, hsUnit);
-  return {
-    hsUnit: nextUnit,
-    hsLength: showsStoredLength ? formatLengthInput(hsStoredLength, nextUnit) : hsLength,
-  };
+  const { text, unit } = changeInputUnit(
+    { text: hsLength, unit: hsUnit },
+    nextUnit,
+    hsStoredLength,
+  );
+  return { hsLength: text, hsUnit: unit };
 }
 
 function parseCutLength({ hsLength, hsUnit, hsStoredLength }: HeatshrinkValues): ParseResult {

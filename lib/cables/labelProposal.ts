@@ -10,7 +10,7 @@ import { buildFirstLabel, getLabelScheme, matchesLabelScheme } from './labelSche
 /** For a cable type that has no prefix, in the catalog or in the project's standards. */
 const FALLBACK_PREFIX = 'CBL';
 
-export interface LabelRequest {
+interface LabelRequest {
   /** The label to continue from. Null continues the series of the cable type. */
   precedingLabel: string | null;
   cableTypeId: string | null;

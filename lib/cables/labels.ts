@@ -120,9 +120,9 @@ function takeNumbers(freeRanges: NumberRange[], minimum: number, count: number):
 function listFreeRanges(takenRanges: readonly NumberRange[]): NumberRange[] {
   const freeRanges: NumberRange[] = [];
   let first = 0;
-  for (const taken of takenRanges) {
-    if (taken.first > first) freeRanges.push({ first, last: taken.first - 1 });
-    first = Math.max(first, taken.last + 1);
+  for (const takenRange of takenRanges) {
+    if (takenRange.first > first) freeRanges.push({ first, last: takenRange.first - 1 });
+    first = Math.max(first, takenRange.last + 1);
   }
   return [...freeRanges, { first, last: Infinity }];
 }

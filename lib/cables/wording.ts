@@ -18,7 +18,8 @@ export function describeFerruleSize(awg: number): string {
   return area ? `${awg} AWG / ${area} mm²` : `${awg} AWG`;
 }
 
-function describeFerrules({ ferruleAwg, ferruleConductors }: CableEnd): string {
+/** Formats "3 ferrules, 22 AWG". */
+export function describeFerrules({ ferruleAwg, ferruleConductors }: CableEnd): string {
   const ferrules =
     ferruleConductors === null ? 'Ferrules' : formatCount(ferruleConductors, 'ferrule');
   return ferruleAwg === null ? ferrules : `${ferrules}, ${ferruleAwg} AWG`;
@@ -36,11 +37,17 @@ export function describeEnd(end: CableEnd, catalog: Catalog): string {
     : `${connectors} with ${describeFerrules(end)}`;
 }
 
+/** Lower-cases a listed colour. The user's own text, such as "RAL 5015", is unchanged. */
+function toInlineColour(colour: string): string {
+  return findColourWord(colour)?.toLowerCase() ?? colour;
+}
+
 /** Formats "3/8 in red, cut 1 in" or "No heatshrink". */
 export function describeHeatshrink(heatshrink: Heatshrink): string {
   const { hsEnabled, hsSize, hsColour, hsLength, hsUnit } = heatshrink;
   if (!hsEnabled) return 'No heatshrink';
-  const tubing = [hsSize, hsColour?.toLowerCase()].filter(Boolean).join(' ') || 'Heatshrink';
+  const tubing =
+    [hsSize, hsColour && toInlineColour(hsColour)].filter(Boolean).join(' ') || 'Heatshrink';
   return hsLength === null ? tubing : `${tubing}, cut ${formatLength(hsLength, hsUnit)}`;
 }
 
@@ -58,7 +65,7 @@ export function describeColours({
   collar,
 }: Pick<Cable, 'jacketColour' | 'collar'>): string {
   const jacket = `${jacketColour} jacket`;
-  return collar ? `${jacket}, ${findColourWord(collar)?.toLowerCase() ?? collar} collar` : jacket;
+  return collar ? `${jacket}, ${toInlineColour(collar)} collar` : jacket;
 }
 
 /** Formats "Stage left to Rack", "Rack" within one room, "From Rack", "To Rack" or "". */

@@ -1,28 +1,7 @@
 import type { Transaction } from '@/lib/db/repository';
-import { areEndsEqual } from './cable';
 import type { Cable, CableDesign } from './cable';
 import { createCable, joinCableRows, splitCableRows } from './cableRows';
-
-/** Applies `patch`, keeps each bench count within the quantity and flags a change after cutting. */
-function reviseCable(stored: Cable, patch: Partial<CableDesign>): Cable {
-  const revised = { ...stored, ...patch };
-  const isBuildChanged =
-    revised.lengthEach !== stored.lengthEach ||
-    revised.cableSpecId !== stored.cableSpecId ||
-    revised.jacketColour !== stored.jacketColour ||
-    !areEndsEqual(revised.endA, stored.endA) ||
-    !areEndsEqual(revised.endB, stored.endB);
-  const clampCount = (count: number): number => Math.min(count, revised.quantity);
-  return {
-    ...revised,
-    cutCount: clampCount(stored.cutCount),
-    labelledCount: clampCount(stored.labelledCount),
-    endACount: clampCount(stored.endACount),
-    endBCount: clampCount(stored.endBCount),
-    testedCount: clampCount(stored.testedCount),
-    changedAfterCutting: stored.changedAfterCutting || (isBuildChanged && stored.cutCount > 0),
-  };
-}
+import { reviseCable } from './reviseCable';
 
 async function loadCables(transaction: Transaction, cableIds: readonly string[]): Promise<Cable[]> {
   const cableRuns = await transaction.listRows('cableRuns', { id: cableIds });

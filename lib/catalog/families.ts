@@ -1,13 +1,13 @@
 import { compact } from 'es-toolkit';
 import type { Catalog, Connector, ConnectorFamily } from './catalog';
 
-export interface ConnectorGroup {
+interface ConnectorGroup {
   /** Null for the connectors that belong to the open family itself. */
   heading: ConnectorFamily | null;
   connectors: Connector[];
 }
 
-export interface FamilyContents {
+interface FamilyContents {
   /** The families that open as a further step: the roots, or Euroblock's pitches. */
   steps: ConnectorFamily[];
   groups: ConnectorGroup[];

@@ -1,6 +1,6 @@
 import type { Catalog, Connector, Gender } from './catalog';
 
-export interface GenderedConnector {
+interface GenderedConnector {
   connector: Connector;
   gender: Gender;
 }

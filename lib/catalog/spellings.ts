@@ -3,7 +3,7 @@ import { foldText } from '@/lib/text/search';
 import type { CableSpec, Catalog, Connector, Gender } from './catalog';
 import { getGenderLabel, insertGenderWord } from './wording';
 
-export interface ConnectorSpelling {
+interface ConnectorSpelling {
   text: string;
   /** Null when `text` leaves the gender open. */
   gender: Gender | null;

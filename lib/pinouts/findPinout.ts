@@ -89,6 +89,22 @@ function findPinout(
   return pinout ?? (isAnalogueAudio(spec) ? findAnaloguePinout(end, farEnd, spec) : undefined);
 }
 
+/** Lists what the builder must know beyond the pinout of each end. */
+function listInstructions(
+  cable: WiredCable,
+  endPinouts: readonly Pinout[],
+  catalog: Catalog,
+): Pinout[] {
+  const hasPinout = (...pinouts: Pinout[]): boolean =>
+    endPinouts.some((pinout) => pinouts.includes(pinout));
+  const isSplit = cable.endA.connectorCount !== cable.endB.connectorCount;
+  if (isSplit || !hasPinout(PINOUTS.xlrAudio, PINOUTS.trsBalanced)) return [];
+  return compact([
+    isStarQuad(catalog.cableSpecs.getById(cable.cableSpecId)) && PINOUTS.starQuad,
+    hasPinout(PINOUTS.tsUnbalanced, PINOUTS.rca) && PINOUTS.balancedToUnbalanced,
+  ]);
+}
+
 /** Lists each pinout that `cables` use once, in order of first use. */
 export function listPinouts(cables: readonly WiredCable[], catalog: Catalog): Pinout[] {
   const pinouts = cables.flatMap((cable) => {
@@ -96,11 +112,7 @@ export function listPinouts(cables: readonly WiredCable[], catalog: Catalog): Pi
       findPinout(cable, 'endA', catalog),
       findPinout(cable, 'endB', catalog),
     ]);
-    const isBalancedQuad =
-      isStarQuad(catalog.cableSpecs.getById(cable.cableSpecId)) &&
-      cable.endA.connectorCount === cable.endB.connectorCount &&
-      endPinouts.some((pinout) => pinout === PINOUTS.xlrAudio || pinout === PINOUTS.trsBalanced);
-    return isBalancedQuad ? [...endPinouts, PINOUTS.starQuad] : endPinouts;
+    return [...endPinouts, ...listInstructions(cable, endPinouts, catalog)];
   });
   return uniq(pinouts);
 }

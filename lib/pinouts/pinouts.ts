@@ -139,6 +139,11 @@ export const PINOUTS = {
     'Euroblock, speaker',
     '+, −: follow the panel.',
   ),
+  balancedToUnbalanced: defineInstruction(
+    'balanced-to-unbalanced',
+    'Balanced to unbalanced',
+    'Hot (+) takes the signal. At a balanced input, join cold (−) to the shield. At a balanced output, check the manual: some need cold left open.',
+  ),
   starQuad: defineInstruction(
     'star-quad',
     'Star quad',

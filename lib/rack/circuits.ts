@@ -56,7 +56,7 @@ export function planCircuits(gear: readonly Gear[], usableCurrent: number): Circ
   };
 }
 
-export interface CircuitLine {
+interface CircuitLine {
   title: string;
   gearNames: string;
   load: number;

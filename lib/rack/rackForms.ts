@@ -6,6 +6,7 @@ import {
   parseLengthField,
 } from '@/lib/forms/fields';
 import type { RowValues } from '@/lib/projects/childRows';
+import type { LengthInput } from '@/lib/units/changeInputUnit';
 import { formatLengthInput } from '@/lib/units/length';
 import type { SmallUnit } from '@/lib/units/length';
 import { formatNumberInput } from '@/lib/units/number';
@@ -15,10 +16,10 @@ import { MAX_DEPTH } from './limits';
 import type { RackSettings } from './rackSettings';
 import { gearRules, rackSettingsRules } from './recordRules';
 
-export interface GearFormValues {
+interface GearFormValues {
   name: string;
   ru: string;
-  depth: { text: string; unit: SmallUnit };
+  depth: LengthInput;
   plug: Plug | null;
   plugCount: string;
   rackScrews: boolean;

@@ -1,6 +1,7 @@
-import { compact, partition } from 'es-toolkit';
+import { compact, groupBy, partition } from 'es-toolkit';
 import type { RowSets } from '@/lib/db/tables';
 import { findRoomName } from '@/lib/rooms/rooms';
+import type { Room } from '@/lib/rooms/rooms';
 import { readRackLimits } from '@/lib/survey/rackLimits';
 import { formatCurrent, toMilliamps } from './current';
 import type { Gear } from './gear';
@@ -32,6 +33,8 @@ export interface RackPlan {
   summary: RackSummary;
   warnings: RackWarning[];
   ratingOffer: RatingOffer | null;
+  /** While the rack has no room: the only room whose survey describes a rack position. */
+  suggestedRoom: Room | undefined;
 }
 
 function findRatingOffer(room: RackRoom, { circuitCapacityA }: RackSettings): RatingOffer | null {
@@ -53,6 +56,17 @@ function findRatingOffer(room: RackRoom, { circuitCapacityA }: RackSettings): Ra
   };
 }
 
+function findSuggestedRoom({
+  rooms,
+  surveyAnswers,
+}: RowSets<'rooms' | 'surveyAnswers'>): Room | undefined {
+  const answersByRoomId = groupBy(surveyAnswers, ({ roomId }) => roomId ?? '');
+  const rackRooms = rooms.filter(({ id }) =>
+    Object.values(readRackLimits(answersByRoomId[id] ?? [], id)).some((limit) => limit !== null),
+  );
+  return rackRooms.length === 1 ? rackRooms[0] : undefined;
+}
+
 /** Works out everything that the Rack Plan screen and its report section show. */
 export function buildRackPlan(tables: RowSets<(typeof RACK_PLAN_TABLES)[number]>): RackPlan {
   const { gear, rooms, surveyAnswers } = tables;
@@ -72,5 +86,6 @@ export function buildRackPlan(tables: RowSets<(typeof RACK_PLAN_TABLES)[number]>
     summary,
     warnings: [...listPowerWarnings(summary.power), ...roomWarnings],
     ratingOffer: room && findRatingOffer(room, settings),
+    suggestedRoom: room ? undefined : findSuggestedRoom(tables),
   };
 }

@@ -12,7 +12,7 @@ export interface LinkedRoute {
   cableLabel: string | null;
 }
 
-export interface RouteGroup {
+interface RouteGroup {
   source: string;
   routes: LinkedRoute[];
 }

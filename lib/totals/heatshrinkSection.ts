@@ -56,7 +56,7 @@ export function buildHeatshrinkSection(
 ): PartsSection {
   const cuts = listTubingCuts(builtEnds);
   cuts.sort((first, second) => first.lengthEach - second.lengthEach);
-  const tubings = listGroups(cuts, (cut) => cut.tubingName).sort(
+  const tubings = listGroups(cuts, (cut) => cut.tubingName.toLowerCase()).sort(
     (first, second) =>
       first.items[0].bore - second.items[0].bore || compareNaturally(first.key, second.key),
   );
@@ -64,7 +64,7 @@ export function buildHeatshrinkSection(
     createPartsLine(
       {
         id: key,
-        name: key,
+        name: items[0].tubingName,
         colour: items[0].colour,
         ...describeLengths([sumCables(items).length], sparePercent, getDisplayUnit(items)),
       },

@@ -1,7 +1,10 @@
 import { groupBy } from 'es-toolkit';
-import { ART_KEYS, getConnectorDrawing } from '@/lib/art';
+import { getConnectorDrawing } from '@/lib/art';
+import { ART_DEFINITIONS } from '@/lib/art/families';
 import { parsePath } from '@/lib/art/path';
 import { BUILT_IN_CATALOG } from '@/lib/catalog/builtIn';
+
+const ART_KEYS = [...ART_DEFINITIONS.keys()];
 
 const { connectors, connectorFamilies } = BUILT_IN_CATALOG;
 

@@ -1,5 +1,11 @@
 import { BLANK_END, NO_HEATSHRINK } from '@/lib/cables/cable';
-import { createEndFormSchema, toEndValues, toMatingEndValues } from '@/lib/cables/endForm';
+import {
+  createEndFormSchema,
+  replaceConnector,
+  restoreClearedConnector,
+  toEndValues,
+  toMatingEndValues,
+} from '@/lib/cables/endForm';
 import { changeHeatshrinkUnit } from '@/lib/cables/heatshrinkForm';
 import { catalog } from '../totals/fixtures';
 
@@ -65,4 +71,32 @@ test('changing the unit keeps a number just typed', () => {
   const values = { ...XLR_MALE, ...HEATSHRINK, hsLength: '30', hsStoredLength: 25_400 };
 
   expect(changeHeatshrinkUnit(values, 'mm').hsLength).toBe('30');
+});
+
+describe('going back to the families', () => {
+  const euroblock = {
+    ...XLR_MALE,
+    connectorId: 'euroblock-3.81-3',
+    gender: 'f',
+    hasFerrules: true,
+    ferruleAwg: 22,
+    ferruleConductors: 3,
+  };
+  const clearedValues = replaceConnector(euroblock, { connectorId: null, gender: 'none' }, catalog);
+
+  test.each([
+    ['keeps the ferrules for another screw terminal', 'euroblock-3.5-3', 3],
+    ['drops the ferrules for a soldered connector', 'xlr-3', null],
+  ])('%s', (_description, connectorId, expectedCount) => {
+    const values = replaceConnector(clearedValues, { connectorId, gender: 'f' }, catalog);
+
+    expect(schema.parse(values).ferruleConductors).toBe(expectedCount);
+  });
+
+  test('and closing keeps the connector, with the heatshrink just entered', () => {
+    expect(restoreClearedConnector({ ...clearedValues, ...HEATSHRINK }, euroblock)).toEqual({
+      ...euroblock,
+      ...HEATSHRINK,
+    });
+  });
 });

@@ -68,3 +68,9 @@ test.each([
 ])('stores the size "%s" as "%s"', (text, expected) => {
   expect(normalizeHeatshrinkSize(text)).toBe(expected);
 });
+
+test('heatshrink in an unlisted colour keeps its capitals', () => {
+  const heatshrink = { hsEnabled: true, hsSize: '1/4 in', hsColour: 'RAL 5015', hsLength: null };
+
+  expect(describeHeatshrink(heatshrink)).toBe('1/4 in RAL 5015');
+});

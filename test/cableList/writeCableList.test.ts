@@ -1,7 +1,13 @@
 import { range } from 'es-toolkit';
-import { duplicateCable, moveCables, saveOwnOrder } from '@/lib/cableList/writeCableList';
+import {
+  applyBulkChange,
+  duplicateCable,
+  moveCables,
+  saveOwnOrder,
+} from '@/lib/cableList/writeCableList';
 import { deleteCables } from '@/lib/cables/writeCables';
 import { listIds } from '@/lib/db/rows';
+import { catalog } from '../totals/fixtures';
 import { storeCables } from './storedCables';
 
 const storeLabelledCables = (labels) => storeCables(...[...labels].map((label) => ({ label })));
@@ -66,5 +72,22 @@ describe('saveOwnOrder', () => {
     const { cables, write, loadCables } = await storeLabelledCables('ABC');
     await write((transaction) => saveOwnOrder(transaction, cables, listIds(cables).reverse()));
     expect(joinLabels(await loadCables())).toBe('CBA');
+  });
+});
+
+describe('a bulk change of cable', () => {
+  it.each([
+    [
+      'makes a patch cord a cable to cut',
+      { cableSpecId: 'cat6-patch', bought: true },
+      'cat6',
+      false,
+    ],
+    ['makes a cable to cut a patch cord', { cableSpecId: 'cat6' }, 'cat6-patch', true],
+    ['keeps a mic lead that the user marked as bought', { bought: true }, 'microphone-24', true],
+  ])('%s', async (_description, overrides, cableSpecId, expectedBought) => {
+    const { cables, write, loadCables } = await storeCables(overrides);
+    await write((transaction) => applyBulkChange(transaction, cables, { cableSpecId }, catalog));
+    expect(await loadCables()).toMatchObject([{ cableSpecId, bought: expectedBought }]);
   });
 });

@@ -17,6 +17,7 @@ test.each([
   ['line-22', 'jack-6.35-trs', 'xlr-3', ['trs-balanced', 'xlr-audio']],
   ['line-22', 'jack-3.5-trs', 'jack-6.35-trs', ['trs-stereo']],
   ['line-22', 'jack-3.5-trs', 'xlr-3', ['xlr-audio']],
+  ['line-22', 'rca', 'xlr-3', ['rca', 'xlr-audio', 'balanced-to-unbalanced']],
   ['speaker-12-2', 'euroblock-7.62-2', 'speakon-nl4', ['euroblock-speaker', 'nl4']],
   ['cat6', 'rj45-keystone', 'ethercon-panel', ['t568']],
   ['control-22-4', 'de-9', 'euroblock-3.5-3', ['rs-232']],

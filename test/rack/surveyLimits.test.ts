@@ -87,3 +87,20 @@ test('a rack without a room is not checked against the survey', () => {
   const data = buildSurveyedRack([{ ru: 4 }], { 'mounting.rack_free_units': 1 });
   expect(listMessages({ ...data, rackSettings: [] })).toEqual([]);
 });
+
+describe('the suggested room', () => {
+  const data = buildSurveyedRack([], { 'power.breaker_rating': 20 });
+
+  test('is the room whose survey describes a rack position', () => {
+    expect(buildRackPlan({ ...data, rackSettings: [] }).suggestedRoom.name).toBe('Hall');
+  });
+
+  test('is absent once the rack has a room', () => {
+    expect(buildRackPlan(data).suggestedRoom).toBeUndefined();
+  });
+
+  test('is absent when the survey has no rack figures', () => {
+    const unsurveyedData = { ...buildSurveyedRack([], {}), rackSettings: [] };
+    expect(buildRackPlan(unsurveyedData).suggestedRoom).toBeUndefined();
+  });
+});

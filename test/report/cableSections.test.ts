@@ -3,7 +3,7 @@ import { addSampleCable } from '@/dev/samples/cables/sampleRow';
 import { checkCable } from '@/lib/checks/checkCable';
 import { createTestJob } from '../support/memoryRepository';
 import { renderSectionText } from '../support/reportText';
-import { buildCable, catalog, fromFeet } from '../totals/fixtures';
+import { buildCable, catalog, convertFeet } from '../totals/fixtures';
 
 const PLAIN_ENDS = { endA: createEnd('xlr-3', 'f'), endB: createEnd('xlr-3', 'm') };
 const MISMATCHED_COAX = {
@@ -75,8 +75,8 @@ describe('parts list', () => {
   });
 
   test('reel counts name the reel length', () => {
-    const job = createMicLeadJob({ quantity: 3, lengthEach: fromFeet(600) });
-    job.addRow('totalsSettings', { sparePercent: null, reelLength: fromFeet(1000) });
+    const job = createMicLeadJob({ quantity: 3, lengthEach: convertFeet(600) });
+    job.addRow('totalsSettings', { sparePercent: null, reelLength: convertFeet(1000) });
     expect(renderSectionText('parts', job.data)).toMatch(/from 1,000 ft reels.* 3 reels 1,800 ft/);
   });
 

@@ -4,10 +4,12 @@ import { deleteCables } from '@/lib/cables/writeCables';
 import { revertChanges } from '@/lib/db/revertChanges';
 import { loadProjectData } from '@/lib/db/snapshots';
 import { duplicateProject } from '@/lib/projects/duplicateProject';
+import { fillFromCable } from '@/lib/routing/fillFromCable';
 import { routeFormSchema, toRouteFormValues } from '@/lib/routing/routeForm';
 import { describeRoute, groupRoutes, searchRouteGroups } from '@/lib/routing/routeGroups';
 import { openMemoryRepository } from '../support/memoryRepository';
 import { renderSectionText } from '../support/reportText';
+import { catalog } from '../totals/fixtures';
 
 const church = buildSampleJob('church', randomUUID);
 
@@ -90,5 +92,25 @@ describe('cable links', () => {
     expect(listCableLabels(await loadProjectData(repository, copy.id))).toEqual(
       listCableLabels(church),
     );
+  });
+});
+
+describe('linking a cable', () => {
+  function linkCable(label, route = {}) {
+    const cable = church.cableRuns.find((run) => run.label === label);
+    return fillFromCable(toRouteFormValues(route), cable, { rooms: church.rooms, catalog });
+  }
+
+  test('fills a blank route from its rooms and type', () => {
+    expect(linkCable('CAM-02')).toEqual({ source: 'Camera 2', destination: 'Rack', signal: 'SDI' });
+  });
+
+  test('keeps what the user has entered', () => {
+    const route = { source: 'PTZ', destination: 'Switcher', signal: 'digital' };
+    expect(linkCable('CAM-02', route)).toEqual(route);
+  });
+
+  test('fills nothing from a Category cable within one room', () => {
+    expect(linkCable('PAT-01')).toEqual({ source: '', destination: '', signal: null });
   });
 });

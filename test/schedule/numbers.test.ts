@@ -1,4 +1,4 @@
-import { fromFeet } from '../totals/fixtures';
+import { convertFeet } from '../totals/fixtures';
 import { planRow, planText } from './fixtures';
 
 function planLengths(heading, lengths, { delimiter = '\t', ...options } = {}) {
@@ -19,7 +19,7 @@ describe('units', () => {
 
   test('the answered unit applies to bare numbers only', async () => {
     const plan = await planLengths('Length', ['10', '6 ft'], { answers: { 10: { unit: 'm' } } });
-    expect(listLengths(plan)).toEqual([10_000_000, fromFeet(6)]);
+    expect(listLengths(plan)).toEqual([10_000_000, convertFeet(6)]);
   });
 
   test('a unit column needs no question', async () => {
@@ -48,9 +48,9 @@ describe('units', () => {
   test('only the rows that take the given length are estimated', async () => {
     const answers = { length: { lengthText: '30' } };
     expect((await planLengths('Feet', ['10', '', 'n/a'], { answers })).designs).toMatchObject([
-      { lengthEach: fromFeet(10), estimated: false },
-      { lengthEach: fromFeet(30), estimated: true },
-      { lengthEach: fromFeet(30), estimated: true },
+      { lengthEach: convertFeet(10), estimated: false },
+      { lengthEach: convertFeet(30), estimated: true },
+      { lengthEach: convertFeet(30), estimated: true },
     ]);
   });
 });

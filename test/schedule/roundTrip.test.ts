@@ -3,7 +3,7 @@ import { parse } from 'papaparse';
 import { BLANK_END, DESIGN_DEFAULTS } from '@/lib/cables/cable';
 import { formatSchedule } from '@/lib/schedule/formatSchedule';
 import { createContext } from '../cableEditor/fixtures';
-import { fromFeet } from '../totals/fixtures';
+import { convertFeet } from '../totals/fixtures';
 import {
   arbitraryDesign,
   AWKWARD_TEXTS,
@@ -18,7 +18,7 @@ const DESIGN = {
   label: 'MIC-01',
   cableSpecId: 'belden-9451',
   quantity: 2,
-  lengthEach: fromFeet(12.5),
+  lengthEach: convertFeet(12.5),
   endA: createEnd('xlr-3', 'f'),
   endB: createEnd('xlr-3', 'm'),
 };

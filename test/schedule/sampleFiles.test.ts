@@ -3,7 +3,7 @@ import { formatLabel } from '@/lib/cables/labels';
 import { sumCables } from '@/lib/totals/lengthTotals';
 import { getTotalsOptions } from '@/lib/totals/partsLine';
 import { buildPartsList } from '@/lib/totals/partsList';
-import { catalog, fromFeet, loadSampleJob } from '../totals/fixtures';
+import { catalog, convertFeet, loadSampleJob } from '../totals/fixtures';
 import { createEnd, createEndAnswer, MIC_ANSWER, planText, readFixture } from './fixtures';
 
 const ANSWERS = {
@@ -27,7 +27,7 @@ describe('church.csv', () => {
   it('gives 25 rows, 114 cables and 5,942 ft with no question', async () => {
     const { designs, questions, skippedRows } = await planFile('church.csv');
     expect([questions, skippedRows, designs.length]).toEqual([[], [], 25]);
-    expect(sumCables(designs)).toEqual({ pieceCount: 114, length: fromFeet(5942) });
+    expect(sumCables(designs)).toEqual({ pieceCount: 114, length: convertFeet(5942) });
   });
 
   it('gives the parts list of the sample job', async () => {
@@ -87,7 +87,7 @@ describe('no-lengths.csv', () => {
       ['101', '102A', '201', '202', '203'].map((label) => ({
         label,
         quantity: 1,
-        lengthEach: fromFeet(25),
+        lengthEach: convertFeet(25),
         estimated: true,
       })),
     );
@@ -111,7 +111,7 @@ describe('mixed-units.tsv', () => {
   it('gives 4 rows, 5 cables and 35.5 ft', async () => {
     const { designs } = await planFile('mixed-units.tsv');
     expect(designs.map(({ label }) => label)).toEqual(['A2', 'A10', 'A1', '=A3']);
-    expect(sumCables(designs)).toEqual({ pieceCount: 5, length: fromFeet(35.5) });
+    expect(sumCables(designs)).toEqual({ pieceCount: 5, length: convertFeet(35.5) });
   });
 
   it('lists A4 and A5 with line and reason', async () => {

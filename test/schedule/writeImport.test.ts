@@ -4,7 +4,7 @@ import { loadProjectTables } from '@/lib/db/snapshots';
 import { formatSchedule } from '@/lib/schedule/formatSchedule';
 import { matchExistingLabels, writeImport } from '@/lib/schedule/writeImport';
 import { createTestJob, openMemoryRepository } from '../support/memoryRepository';
-import { buildCable, catalog, fromFeet, loadSampleJob } from '../totals/fixtures';
+import { buildCable, catalog, convertFeet, loadSampleJob } from '../totals/fixtures';
 import { HEADER, planText, readFixture } from './fixtures';
 
 const NO_ROWS = { cableRuns: [], cableEnds: [], rooms: [] };
@@ -63,7 +63,7 @@ test('updating from an edited file changes only what was edited', async () => {
   const { cables, layout } = await planText(text.replace(',8,60,', ',8,65,'));
   await importCables(cables, { labelMatches: matchExistingLabels(cables, storedCables), layout });
   expect(joinCableRows(await loadRows())).toEqual([
-    { ...storedCables[0], lengthEach: fromFeet(65), changedAfterCutting: true },
+    { ...storedCables[0], lengthEach: convertFeet(65), changedAfterCutting: true },
     ...storedCables.slice(1),
   ]);
 });

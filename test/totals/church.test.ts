@@ -1,7 +1,7 @@
 import { sumCables } from '@/lib/totals/lengthTotals';
 import { getTotalsOptions } from '@/lib/totals/partsLine';
 import { buildPartsList } from '@/lib/totals/partsList';
-import { catalog, fromFeet, loadSampleJob } from './fixtures';
+import { catalog, convertFeet, loadSampleJob } from './fixtures';
 
 const { data, cables } = loadSampleJob('church');
 const sections = buildPartsList(cables, catalog, getTotalsOptions(data));
@@ -13,7 +13,7 @@ const toRows = (lines) => lines.map(({ name, detail, amount }) => [name, detail,
 describe('the church job', () => {
   it('has 25 rows, 114 cables and 5,942 ft', () => {
     expect(cables).toHaveLength(25);
-    expect(sumCables(cables)).toEqual({ pieceCount: 114, length: fromFeet(5942) });
+    expect(sumCables(cables)).toEqual({ pieceCount: 114, length: convertFeet(5942) });
   });
 
   it('totals the cable to cut by specific cable', () => {

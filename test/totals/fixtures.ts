@@ -10,7 +10,7 @@ import { createTestJob } from '../support/memoryRepository';
 
 export const catalog = createCatalog(BUILT_IN_CATALOG);
 
-export const fromFeet = (feet: number) => toMicrometres(feet, 'ft');
+export const convertFeet = (feet: number) => toMicrometres(feet, 'ft');
 
 export function loadSampleJob(jobName) {
   const data = buildSampleJob(jobName, randomUUID);

@@ -1,7 +1,7 @@
 import { createEnd, createHeatshrink, LEADS } from '@/dev/samples/cables/sampleLeads';
 import { buildPartsList } from '@/lib/totals/partsList';
 import { toMicrometres } from '@/lib/units/length';
-import { buildCable, catalog, fromFeet } from './fixtures';
+import { buildCable, catalog, convertFeet } from './fixtures';
 
 function listLines(sectionId, cables, options = {}) {
   const defaults = { unit: 'ft', sparePercent: null, reelLength: null };
@@ -19,7 +19,7 @@ describe('cable', () => {
   });
 
   it('rounds the length with spare up to a whole unit', () => {
-    const cable = buildCable({ lengthEach: fromFeet(48) });
+    const cable = buildCable({ lengthEach: convertFeet(48) });
     expect(listLines('cable', [cable], { sparePercent: 10 })).toMatchObject([
       { amount: '48 ft', amountWithSpare: '53 ft' },
     ]);
@@ -35,33 +35,35 @@ describe('cable', () => {
 
 describe('reels', () => {
   it('needs 3 reels of 1,000 ft for 3 × 600 ft', () => {
-    const cable = buildCable({ quantity: 3, lengthEach: fromFeet(600) });
-    expect(listLines('cable', [cable], { reelLength: fromFeet(1000) })).toMatchObject([
+    const cable = buildCable({ quantity: 3, lengthEach: convertFeet(600) });
+    expect(listLines('cable', [cable], { reelLength: convertFeet(1000) })).toMatchObject([
       { detail: 'Black · 3 pieces · 3 reels' },
     ]);
   });
 
   it('finds the 2 reels that longest-first packing would miss', () => {
     const cables = [
-      buildCable({ quantity: 2, lengthEach: fromFeet(400) }),
-      buildCable({ quantity: 4, lengthEach: fromFeet(300) }),
+      buildCable({ quantity: 2, lengthEach: convertFeet(400) }),
+      buildCable({ quantity: 4, lengthEach: convertFeet(300) }),
     ];
-    expect(listLines('cable', cables, { reelLength: fromFeet(1000) })).toMatchObject([
+    expect(listLines('cable', cables, { reelLength: convertFeet(1000) })).toMatchObject([
       { detail: 'Black · 6 pieces · 2 reels' },
     ]);
   });
 
   it('gives each jacket colour its own reel', () => {
     const cables = [buildCable(), buildCable({ jacketColour: 'Red' })];
-    expect(listLines('cable', cables, { reelLength: fromFeet(1000) })[0].breakdown).toMatchObject([
+    expect(
+      listLines('cable', cables, { reelLength: convertFeet(1000) })[0].breakdown,
+    ).toMatchObject([
       { name: 'Black', detail: '1 piece · 1 reel' },
       { name: 'Red', detail: '1 piece · 1 reel' },
     ]);
   });
 
   it('names a piece that is longer than the reel', () => {
-    const cables = [buildCable(), buildCable({ label: 'MIC-09', lengthEach: fromFeet(600) })];
-    expect(listLines('cable', cables, { reelLength: fromFeet(500) })).toMatchObject([
+    const cables = [buildCable(), buildCable({ label: 'MIC-09', lengthEach: convertFeet(600) })];
+    expect(listLines('cable', cables, { reelLength: convertFeet(500) })).toMatchObject([
       { warning: 'Longer than the reel: MIC-09 (600 ft)' },
     ]);
   });

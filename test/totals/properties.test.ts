@@ -5,9 +5,9 @@ import { groupByCableSpec, groupByJacketColour, sumCables } from '@/lib/totals/l
 import { addSpare } from '@/lib/totals/partsLine';
 import { buildPartsList } from '@/lib/totals/partsList';
 import { planReels } from '@/lib/totals/reels';
-import { buildCable, catalog, fromFeet } from './fixtures';
+import { buildCable, catalog, convertFeet } from './fixtures';
 
-const OPTIONS = { unit: 'ft', sparePercent: 10, reelLength: fromFeet(1000) };
+const OPTIONS = { unit: 'ft', sparePercent: 10, reelLength: convertFeet(1000) };
 
 const anyCables = fc.array(
   fc
@@ -15,7 +15,7 @@ const anyCables = fc.array(
       lead: fc.constantFrom(...Object.values(LEADS)),
       jacketColour: fc.constantFrom('Black', 'Grey', 'Blue'),
       quantity: fc.integer({ min: 1, max: 12 }),
-      lengthEach: fc.integer({ min: 1, max: 1000 }).map(fromFeet),
+      lengthEach: fc.integer({ min: 1, max: 1000 }).map(convertFeet),
       bought: fc.boolean(),
     })
     .map(({ lead, ...values }) => buildCable({ ...lead, ...values })),
@@ -51,7 +51,9 @@ describe('totals of any cables', () => {
   it('show cut and bought lengths that add up to the total', () => {
     fc.assert(
       fc.property(anyCables, (cables) => {
-        expect(fromFeet(sumSections(cables, ['cable', 'bought']))).toBe(sumCables(cables).length);
+        expect(convertFeet(sumSections(cables, ['cable', 'bought']))).toBe(
+          sumCables(cables).length,
+        );
       }),
     );
   });
@@ -87,7 +89,7 @@ describe('totals of any cables', () => {
 
 describe('addSpare', () => {
   it('agrees with exact integer arithmetic', () => {
-    const anyStep = fc.constantFrom(1, fromFeet(1));
+    const anyStep = fc.constantFrom(1, convertFeet(1));
     fc.assert(
       fc.property(fc.nat(), fc.nat(100), anyStep, (value, percent, step) => {
         const divisor = BigInt(100 * step);

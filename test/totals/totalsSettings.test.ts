@@ -5,7 +5,7 @@ import {
   saveTotalsSettings,
 } from '@/lib/totals/totalsSettings';
 import { createTestJob, openMemoryRepository } from '../support/memoryRepository';
-import { fromFeet } from './fixtures';
+import { convertFeet } from './fixtures';
 
 describe('totals settings', () => {
   it.each(['10', '10%', ' 10 % '])('reads the spare "%s" as 10', (text) => {
@@ -36,13 +36,13 @@ describe('totals settings', () => {
   it('keeps one setting when the other is saved', async () => {
     const { data } = createTestJob();
     const { repository } = await openMemoryRepository(data);
-    for (const patch of [{ sparePercent: 10 }, { reelLength: fromFeet(500) }]) {
+    for (const patch of [{ sparePercent: 10 }, { reelLength: convertFeet(500) }]) {
       await repository.write((transaction) =>
         saveTotalsSettings(transaction, data.project.id, patch),
       );
     }
     expect(await repository.listRows('totalsSettings')).toMatchObject([
-      { sparePercent: 10, reelLength: fromFeet(500) },
+      { sparePercent: 10, reelLength: convertFeet(500) },
     ]);
   });
 });

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CablePicker } from '@/components/catalog/CablePicker';
-import { CrossSection } from '@/components/catalogScreens/CrossSection';
+import { CableSpecArt } from '@/components/catalog/CableSpecArt';
 import { Button } from '@/components/ui/Button';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { VStack } from '@/components/ui/Stack';
@@ -29,7 +29,7 @@ export function CableAnswer({ question, answer, onChange }: AnswerProps): ReactE
               key={spec.id}
               label={spec.name}
               description={catalog.cableTypes.getById(spec.cableTypeId).name}
-              leading={<CrossSection spec={spec} />}
+              leading={<CableSpecArt spec={spec} />}
               isSelected={spec.id === answer.cableSpecId}
               onPress={() => onChange({ cableSpecId: spec.id })}
             />

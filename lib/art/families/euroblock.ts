@@ -35,7 +35,7 @@ function getSpacing({ maxSpacing, poleCount }: Block): number {
   return Math.min(maxSpacing, 36 / poleCount);
 }
 
-function thinIfCrowded(figure: Figure, { poleCount }: Block): Figure {
+function thinDenseStrokes(figure: Figure, { poleCount }: Block): Figure {
   return poleCount > MAX_UNMARKED_POLES ? thinStrokes(figure) : figure;
 }
 
@@ -55,7 +55,7 @@ function drawPlugNose(block: Block): Figure {
       drawOutline(traceBarrel(6, BODY_LEFT, spacing * 0.34)),
       spaceEvenly(block.poleCount, spacing),
     );
-    return thinIfCrowded(poles, block);
+    return thinDenseStrokes(poles, block);
   }
   const scallops = `q-3 ${spacing / 2} 0 ${spacing}`.repeat(block.poleCount);
   return [
@@ -76,18 +76,18 @@ function drawShroud(block: Block, radius: number): Figure {
 function drawSide(block: Block, isFemale: boolean, hasFerrules: boolean): Figure {
   const { poleCount, depth } = block;
   const spacing = getSpacing(block);
-  const ys = spaceEvenly(poleCount, spacing);
+  const rowPositions = spaceEvenly(poleCount, spacing);
   const radius = (poleCount * spacing) / 2 + 1;
   const right = BODY_LEFT + depth;
   const wireLeft = hasFerrules ? right + 8 : right;
   return [
     isFemale ? drawPlugNose(block) : drawShroud(block, radius),
     drawOutline(traceBarrel(BODY_LEFT, right, radius, 1)),
-    thinIfCrowded(repeatAtRows(drawScrew(BODY_LEFT + depth / 2, spacing), ys), block),
+    thinDenseStrokes(repeatAtRows(drawScrew(BODY_LEFT + depth / 2, spacing), rowPositions), block),
     hasFerrules
-      ? repeatAtRows(drawSolid(traceBarrel(right, wireLeft, spacing * 0.27, 0.6)), ys)
+      ? repeatAtRows(drawSolid(traceBarrel(right, wireLeft, spacing * 0.27, 0.6)), rowPositions)
       : [],
-    drawWires(wireLeft, ys),
+    drawWires(wireLeft, rowPositions),
     drawText(block.pitch, 79, 33, 6.5),
     poleCount > MAX_UNMARKED_POLES ? drawText(`${poleCount}P`, 79, 7, 6.5) : [],
   ];
@@ -107,7 +107,7 @@ function drawFace(block: Block, isFemale: boolean): Figure {
     drawOutline(
       `M${left - 1} ${top}h${width + 2}V${bottom - 2}h-1${scallop.repeat(block.poleCount)}h-1z`,
     ),
-    isFemale ? thinIfCrowded(drawDetail(...contacts), block) : drawSolid(...contacts),
+    isFemale ? thinDenseStrokes(drawDetail(...contacts), block) : drawSolid(...contacts),
     drawText(block.pitch, 20, 34.5, 7),
   ];
 }

@@ -111,7 +111,7 @@ export const NETWORK_ART: ArtFamily = {
   },
   'rj45-keystone': {
     drawSide: () => {
-      const ys = spaceEvenly(4, 6);
+      const rowPositions = spaceEvenly(4, 6);
       return [
         drawOutline(
           traceBarrel(5, 28, 12, 1),
@@ -119,8 +119,8 @@ export const NETWORK_ART: ArtFamily = {
           traceBarrel(28, 48, 14, 1),
         ),
         drawRj45Emblem(16.5),
-        repeatAtRows([drawSolid(traceBarrel(33, 40, 1.4)), drawDetail('M40 20h8')], ys),
-        drawWires(48, ys),
+        repeatAtRows([drawSolid(traceBarrel(33, 40, 1.4)), drawDetail('M40 20h8')], rowPositions),
+        drawWires(48, rowPositions),
       ];
     },
     drawFace: () => [

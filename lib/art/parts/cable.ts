@@ -53,17 +53,17 @@ export function drawJacketEnd(left = STRIP_X): Figure {
   return [drawCable(left), markCollar(traceBarrel(78, 85, 5, 1))];
 }
 
-function selectWirePen(wireCount: number): typeof drawOutline {
+function selectWireStroke(wireCount: number): typeof drawOutline {
   if (wireCount <= 3) return drawOutline;
   return wireCount <= 6 ? drawDetail : drawHairline;
 }
 
 /** Single wires that run from (`left`, each y) into a stripped jacket. */
-export function drawWires(left: number, ys: readonly number[]): Figure {
+export function drawWires(left: number, rowPositions: readonly number[]): Figure {
   const middleX = (left + STRIP_X) / 2;
-  const wires = ys.map((y) => {
+  const wires = rowPositions.map((y) => {
     const entryY = AXIS + (y - AXIS) / 7;
     return `M${left} ${y}C${middleX} ${y} ${middleX} ${entryY} ${STRIP_X} ${entryY}`;
   });
-  return [selectWirePen(ys.length)(...wires), drawJacketEnd()];
+  return [selectWireStroke(rowPositions.length)(...wires), drawJacketEnd()];
 }

@@ -27,7 +27,7 @@ export function layOutRows(counts: readonly number[], pitch: number, rowPitch: n
   );
 }
 
-function selectSocketPen(pinRadius: number): typeof drawOutline {
+function selectSocketStroke(pinRadius: number): typeof drawOutline {
   if (pinRadius >= 2) return drawOutline;
   return pinRadius >= 1.2 ? drawDetail : drawHairline;
 }
@@ -41,7 +41,7 @@ export function drawContacts(
   const radius = isFemale ? pinRadius * 1.25 : pinRadius;
   const circles = points.map(([x, y]) => traceCircle(x, y, radius));
   return isFemale
-    ? mirrorFigure(selectSocketPen(pinRadius)(...circles), FACE_WIDTH)
+    ? mirrorFigure(selectSocketStroke(pinRadius)(...circles), FACE_WIDTH)
     : drawSolid(...circles);
 }
 

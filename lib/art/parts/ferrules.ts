@@ -16,21 +16,21 @@ function drawFerrule(): Figure {
 export function drawFerrulesSide(conductorCount: number): Figure {
   const drawnCount = Math.min(conductorCount, MAX_DRAWN_FERRULES);
   const pitch = Math.min(11, 39 / drawnCount);
-  const ys = spaceEvenly(drawnCount, pitch);
+  const rowPositions = spaceEvenly(drawnCount, pitch);
   const ferrule = scaleFigure(drawFerrule(), pitch / 11, 40);
   return [
-    repeatAtRows(drawnCount > 3 ? thinStrokes(ferrule) : ferrule, ys),
-    drawWires(40, ys),
+    repeatAtRows(drawnCount > 3 ? thinStrokes(ferrule) : ferrule, rowPositions),
+    drawWires(40, rowPositions),
     conductorCount > drawnCount ? drawText(`×${conductorCount}`, 76, 7) : [],
   ];
 }
 
 /** Seen end-on, a ferrule is only a ring, so the face shows ferrules upright. */
 export function drawFerrulesFace(conductorCount: number): Figure {
-  const upright = rotateFigure(moveFigure(drawFerrule(), -4, 0), 90);
+  const verticalFerrule = rotateFigure(moveFigure(drawFerrule(), -4, 0), 90);
   return conductorCount > MAX_UPRIGHT_FERRULES
-    ? [moveFigure(upright, -13, 0), drawText(`×${conductorCount}`, 26)]
-    : spaceEvenly(conductorCount, 11.5, 0).map((dx) => moveFigure(upright, dx, 0));
+    ? [moveFigure(verticalFerrule, -13, 0), drawText(`×${conductorCount}`, 26)]
+    : spaceEvenly(conductorCount, 11.5, 0).map((dx) => moveFigure(verticalFerrule, dx, 0));
 }
 
 /** A small ferrule above the boot, for a connector whose shell hides its terminals. */

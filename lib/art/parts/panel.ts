@@ -25,10 +25,10 @@ interface PanelConnector {
 
 function drawRear(wireCount: number | undefined): Figure {
   if (wireCount === undefined) return [drawOutline('M47 13h15v14H47'), drawCollaredBoot(62, 7)];
-  const ys = spaceEvenly(wireCount, Math.min(7, 20 / wireCount));
+  const rowPositions = spaceEvenly(wireCount, Math.min(7, 20 / wireCount));
   return [
-    repeatAtRows(drawSolid(traceBarrel(47, 52, Math.min(1.4, 5 / wireCount))), ys),
-    drawWires(52, ys),
+    repeatAtRows(drawSolid(traceBarrel(47, 52, Math.min(1.4, 5 / wireCount))), rowPositions),
+    drawWires(52, rowPositions),
   ];
 }
 
