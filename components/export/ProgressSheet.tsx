@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import type { CloseOverlay } from '@/components/ui/overlays/Overlay';
 import { Sheet } from '@/components/ui/overlays/Sheet';
@@ -10,10 +11,20 @@ import { Text } from '@/components/ui/Text';
 import type { LongTask, TaskState } from '@/hooks/export/useLongTask';
 import { SPACING } from '@/theme/metrics';
 
-const INITIAL_PROGRESS = { message: 'Starting', completed: 0, total: 1 };
+function ProgressStatus({ progressStore }: Pick<TaskState, 'progressStore'>): ReactElement {
+  const progress = useStore(progressStore);
+  return (
+    <VStack>
+      <Text role="status" color="quiet">
+        {progress.message}
+      </Text>
+      <ProgressBar value={progress.completed} total={progress.total} />
+    </VStack>
+  );
+}
 
 function ProgressBody({ state, close }: { state: TaskState; close: CloseOverlay }): ReactElement {
-  const { progress = INITIAL_PROGRESS, finish } = state;
+  const { progressStore, finish } = state;
   const closeSheet = useEffectEvent(close);
 
   useEffect(() => {
@@ -22,12 +33,7 @@ function ProgressBody({ state, close }: { state: TaskState; close: CloseOverlay 
 
   return (
     <VStack gap="lg" style={styles.body}>
-      <VStack>
-        <Text role="status" color="quiet">
-          {progress.message}
-        </Text>
-        <ProgressBar value={progress.completed} total={progress.total} />
-      </VStack>
+      <ProgressStatus progressStore={progressStore} />
       <Button label="Cancel" variant="secondary" onPress={close} />
     </VStack>
   );

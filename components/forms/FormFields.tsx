@@ -3,21 +3,18 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { Control, FieldPath, FieldPathValue, FieldValues } from 'react-hook-form';
 import { Card } from '@/components/ui/Card';
-import { FieldMessage } from '@/components/ui/FieldMessage';
 import { LengthField } from '@/components/ui/LengthField';
 import type { LengthFieldProps } from '@/components/ui/LengthField';
-import type { Option } from '@/components/ui/option';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SegmentedField } from '@/components/ui/SegmentedField';
+import type { SegmentedFieldProps } from '@/components/ui/SegmentedField';
 import { SelectField } from '@/components/ui/SelectField';
 import type { SelectFieldProps } from '@/components/ui/SelectField';
-import { VStack } from '@/components/ui/Stack';
 import { StepperField } from '@/components/ui/StepperField';
 import type { StepperFieldProps } from '@/components/ui/StepperField';
 import { SuggestField } from '@/components/ui/SuggestField';
 import type { SuggestFieldProps } from '@/components/ui/SuggestField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { SwitchRowProps } from '@/components/ui/SwitchRow';
-import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import type { TextFieldProps } from '@/components/ui/TextField';
 import { SPACING } from '@/theme/metrics';
@@ -103,32 +100,10 @@ export function FormSwitchField<Values extends FieldValues>({
   );
 }
 
-interface SegmentedFieldProps {
-  label: string;
-  options: readonly Option<unknown>[];
-  hint?: string;
-}
-
 export function FormSegmentedField<Values extends FieldValues>({
   control,
   name,
-  label,
-  options,
-  hint,
-}: Bound<Values, SegmentedFieldProps>): ReactElement {
-  const { value, error, onChange } = useFieldState({ control, name });
-  return (
-    <VStack gap="xs">
-      <Text variant="caption" color="quiet">
-        {label}
-      </Text>
-      <SegmentedControl<unknown>
-        label={label}
-        options={options}
-        value={value}
-        onChange={onChange}
-      />
-      <FieldMessage error={error} hint={hint} />
-    </VStack>
-  );
+  ...props
+}: Bound<Values, SegmentedFieldProps<unknown>>): ReactElement {
+  return <SegmentedField<unknown> {...props} {...useFieldState({ control, name })} />;
 }

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { createContext, use } from 'react';
+import { createContext, use, useEffect } from 'react';
 import type { ReactElement, RefCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import type { HostInstance } from 'react-native';
 import { SPACING } from '@/theme/metrics';
 import { Icon } from './Icon';
@@ -18,6 +18,14 @@ export interface FieldMessageProps {
 
 export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement | null {
   const registerErrorView = use(ErrorRefContext);
+
+  // iOS has no live regions, so VoiceOver would say nothing after a refused save.
+  useEffect(() => {
+    if (error && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(error, { queue: true });
+    }
+  }, [error]);
+
   if (error) {
     return (
       <View

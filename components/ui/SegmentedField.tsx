@@ -6,12 +6,14 @@ import type { SegmentedControlProps } from './SegmentedControl';
 import { VStack } from './Stack';
 import { Text } from './Text';
 
+export type SegmentedFieldProps<Value> = SegmentedControlProps<Value> & FieldMessageProps;
+
 /** A `SegmentedControl` with a visible label. */
 export function SegmentedField<Value>({
   error,
   hint,
   ...controlProps
-}: SegmentedControlProps<Value> & FieldMessageProps): ReactElement {
+}: SegmentedFieldProps<Value>): ReactElement {
   return (
     <VStack gap="xs">
       <Text variant="caption" color="quiet">

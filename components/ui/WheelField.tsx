@@ -14,6 +14,7 @@ import { useFieldBoxStyle } from './fieldStyles';
 import { IconButton } from './IconButton';
 import { HStack } from './Stack';
 import { Text } from './Text';
+import { useWheelInput } from './useWheelInput';
 import { WheelItem } from './WheelItem';
 
 const ITEM_HEIGHT = 36;
@@ -46,6 +47,7 @@ export function WheelField({
   const { fontScale } = useWindowDimensions();
   // The wheel's initial scroll offset is unreliable, so it mounts at its first item and then moves.
   const [isLaidOut, setIsLaidOut] = useState(false);
+  const { startUserScroll, finishScroll } = useWheelInput(value, onChange);
   const items = useMemo(
     () =>
       [null, ...range(min, max + 1)].map((item) => ({
@@ -72,11 +74,17 @@ export function WheelField({
             {label}
           </Text>
         </View>
-        <View aria-hidden onLayout={() => setIsLaidOut(true)} style={styles.wheel}>
+        <View
+          aria-hidden
+          onLayout={() => setIsLaidOut(true)}
+          onTouchStart={startUserScroll}
+          onPointerEnter={startUserScroll}
+          style={styles.wheel}
+        >
           <WheelPicker
             data={items}
             value={isLaidOut ? value : null}
-            onValueChanged={({ item }) => onChange(item.value)}
+            onValueChanged={({ item }) => finishScroll(item.value)}
             itemHeight={Math.round(ITEM_HEIGHT * fontScale)}
             visibleItemCount={3}
             renderItemContainer={renderItem}

@@ -1,7 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
+import { createStore } from 'zustand';
+import type { StoreApi } from 'zustand';
 import { useOverlays } from '@/hooks/useOverlays';
 import { describeError } from '@/lib/errors';
 import type { TaskControl, TaskProgress } from '@/lib/tasks/task';
+
+const INITIAL_PROGRESS: TaskProgress = { message: 'Starting', completed: 0, total: 1 };
 
 interface TaskRequest<Result> {
   title: string;
@@ -14,7 +18,8 @@ interface TaskRequest<Result> {
 
 export interface TaskState {
   title: string;
-  progress?: TaskProgress;
+  /** A store, so that progress does not re-render the screen that runs the task. */
+  progressStore: StoreApi<TaskProgress>;
   /** Set when the work has ended. The sheet closes, then calls it. */
   finish?(): void;
 }
@@ -43,11 +48,12 @@ export function useLongTask(): LongTask {
       if (!signal.aborted) setState((current) => current && { ...current, ...patch });
     };
 
-    setState({ title: request.title });
+    const progressStore = createStore(() => INITIAL_PROGRESS);
+    setState({ title: request.title, progressStore });
     try {
       const result = await request.execute({
         signal,
-        onProgress: (progress) => updateState({ progress }),
+        onProgress: (progress) => progressStore.setState(progress),
       });
       updateState({ finish: () => request.onDone(result) });
     } catch (error) {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { createTestJob } from '../support/memoryRepository';
 import { renderApp } from '../support/renderApp';
 
@@ -50,6 +51,15 @@ describe('a form with unsaved changes', () => {
     await pressButton('Discard');
     expect(await screen.findByRole('button', { name: 'Settings' })).toBeOnTheScreen();
   });
+});
+
+test('a field error is announced on iOS, which has no live regions', async () => {
+  await renderApp('/project-editor/new');
+  await pressButton('Save');
+  await screen.findByText(/name.*\.$/);
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledTimes(
+    Platform.OS === 'ios' ? 1 : 0,
+  );
 });
 
 test('two navigations to a form before a render open it once', async () => {

@@ -14,6 +14,7 @@ const ROUTE_PARAMETERS = {
   areaId: job.rooms[0].id,
   roomId: job.rooms[0].id,
   channelId: job.ampChannels[0].id,
+  endpointId: job.endpoints[0].id,
   switchId: job.switches[0].id,
   portId: job.switchPorts[0].id,
   itemId: job.fatItems[0].id,
