@@ -89,6 +89,8 @@ const useStyles = createStylesHook((colors) => ({
     left: 0,
     right: 0,
     height: BAR_HEIGHT,
+    borderWidth: 1,
+    borderColor: colors.line,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.card,
     boxShadow: `0 2px 12px ${colors.shadow}`,

@@ -7,6 +7,7 @@ import {
   findOverlay,
   findScreen,
   MEETING_ROOMS,
+  openSection,
   pressButton,
   pressOption,
   pressRowMenuItem,
@@ -139,4 +140,30 @@ test('Print gives the filled sheet and a blank checklist', async ({ page }) => {
   const checklist = await printSheet(page, 'Blank checklist');
   expect(checklist.unbrokenText).toMatch(/Grounding.*Tester.*Witness/);
   expect(checklist.unbrokenText).not.toContain('Lobbystayslive');
+});
+
+test('a check that passed before its channel was changed is marked for a retest', async ({
+  page,
+}) => {
+  await openEmptySection(page, 'Amps');
+  await pressButton(page, 'Add amplifier');
+  await fillFields(page, { Name: 'Ceiling amp' });
+  await pressOption(page, '1');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
+  await openSection(page, 'FAT');
+  await openProposals(page);
+  await pressButton(page, 'Add 10 checks');
+  await findCard(page, 'Ceiling amp').click();
+  await pressButton(page, 'Pass the rest of Amp outputs');
+  await pressButton(page, 'Back');
+
+  await openSection(page, 'Amps');
+  await pressButton(page, /^Output 1/);
+  await fillFields(page, { Gain: '-6' });
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
+
+  await openSection(page, 'FAT');
+  await expect(findCard(page, 'Ceiling amp')).toContainText('1 to retest');
 });
