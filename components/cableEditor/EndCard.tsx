@@ -14,7 +14,11 @@ import { useCatalog } from '@/hooks/useCatalog';
 import type { CableEnd } from '@/lib/cables/cable';
 import { createEndFormSchema, isEndChosen, toCableEnd } from '@/lib/cables/endForm';
 import type { EndValues } from '@/lib/cables/endForm';
-import { describeEnd, describeFerrules, describeHeatshrink } from '@/lib/cables/wording';
+import {
+  describeHeatshrink,
+  describeTerminalFerrules,
+  describeTermination,
+} from '@/lib/cables/wording';
 import { SPACING } from '@/theme/metrics';
 
 /** Uses no-break spaces, so that a narrow card never parts the figure from its unit. */
@@ -23,21 +27,16 @@ function keepCutLengthTogether(description: string): string {
 }
 
 function EndSummary({ end }: { end: CableEnd }): ReactElement {
-  const hasTerminalFerrules = end.kind === 'connector' && end.ferruleConductors !== null;
+  const ferrulesText = describeTerminalFerrules(end);
   return (
     <>
       <HStack wrap>
         <EndArt end={end} view="face" width={36} />
         <Text variant="medium" style={styles.name}>
-          {describeEnd(
-            hasTerminalFerrules ? { ...end, ferruleConductors: null } : end,
-            useCatalog(),
-          )}
+          {describeTermination(end, useCatalog())}
         </Text>
       </HStack>
-      {hasTerminalFerrules ? (
-        <Text variant="caption">{`with ${describeFerrules(end)}`}</Text>
-      ) : null}
+      {ferrulesText ? <Text variant="caption">{ferrulesText}</Text> : null}
       <HStack style={styles.heatshrink}>
         {end.hsEnabled ? <ColourSwatch colour={end.hsColour} /> : null}
         <Text variant="caption" color="quiet">

@@ -50,7 +50,6 @@ export function CableQueryList<Group extends CableGroup>({
   listHeader,
 }: CableQueryListProps<Group>): ReactElement {
   const unit = useLengthUnit();
-  const listRef = useListScroll(items, query);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const [resetCount, setResetCount] = useState(0);
   const { criteria, appliedCriteria, updateCriteria } = query;
@@ -62,6 +61,8 @@ export function CableQueryList<Group extends CableGroup>({
     updateCriteria({ searchText: '', filter: EMPTY_FILTER });
     setResetCount((count) => count + 1);
   }
+
+  const listRef = useListScroll(items, query, showAllCables);
 
   return (
     <>

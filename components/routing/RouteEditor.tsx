@@ -10,6 +10,7 @@ import { useKnownNames } from '@/hooks/projects/useKnownNames';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useOverlays } from '@/hooks/useOverlays';
 import { useProjectTables } from '@/hooks/useProject';
+import { syncRouteItem } from '@/lib/fat/syncItemTexts';
 import { listDistinctNames } from '@/lib/projects/knownNames';
 import { fillFromCable } from '@/lib/routing/fillFromCable';
 import { routeFormSchema, toRouteFormValues } from '@/lib/routing/routeForm';
@@ -45,6 +46,8 @@ export function RouteEditor({ route, initialSource }: RouteEditorProps): ReactEl
     rowId: route?.id,
     schema: routeFormSchema,
     initialValues: toRouteFormValues(route ?? { source: initialSource }),
+    updateDependents: (transaction, savedRoute) =>
+      route && syncRouteItem(transaction, route, savedRoute),
     sanitizeDraft: (values) =>
       cableRuns.some(({ id }) => id === values.cableRunId)
         ? values

@@ -49,7 +49,6 @@ test("one room's 18 cables reach 11 existing rooms within 10 interactions", asyn
 
   await expect(page.getByPlaceholder('Search 216 cables')).toBeVisible();
   expect(await interactions.jsonValue()).toEqual({ count: 9 });
-  await pressButton(page, 'Remove filter Boardroom');
   await filterCables(page, 'Room 212');
   await expect(page.getByText('Showing 18 cables')).toBeVisible();
   await expectFirstLabels(page, ['NET-34', 'NET-35', 'NET-36']);

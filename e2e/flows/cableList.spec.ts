@@ -107,6 +107,13 @@ test('500 rows open with fewer than 60 mounted', async ({ page }) => {
   expect(await findCableRows(page).count()).toBeLessThan(60);
 });
 
+test('a new cable that the search would hide clears the search', async ({ page }) => {
+  await openSampleCables(page);
+  await searchCables(page, 'CAM');
+  await addCable(page, { lead: 'Mic lead', label: 'Lectern', length: '10' });
+  await expect(findCableRow(page, 'Lectern')).toBeInViewport();
+});
+
 test.describe('on a tablet', () => {
   test.use({ viewport: { width: 1024, height: 768 } });
 

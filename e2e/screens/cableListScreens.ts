@@ -13,6 +13,7 @@ import {
   changeLength,
   filterCables,
   findBenchCard,
+  findBenchStep,
   findCableRow,
   findPartsLine,
   openSampleCables,
@@ -121,6 +122,15 @@ export const CABLE_LIST_SCREENS: ScreenEntry[] = [
     },
   },
   { name: 'cables-bench', open: (page) => openSampleCables(page, 'Bench') },
+  {
+    name: 'cables-bench-counting',
+    async open(page) {
+      await openSampleCables(page, 'Bench');
+      await searchCables(page, 'DSP');
+      await findBenchStep(page, 'DSP-01…12', 'Labelled').click();
+      await pressButton(page, 'Dismiss message');
+    },
+  },
   {
     name: 'cables-bench-changed',
     async open(page) {

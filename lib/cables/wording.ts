@@ -18,23 +18,29 @@ export function describeFerruleSize(awg: number): string {
   return area ? `${awg} AWG / ${area} mm²` : `${awg} AWG`;
 }
 
-/** Formats "3 ferrules, 22 AWG". */
-export function describeFerrules({ ferruleAwg, ferruleConductors }: CableEnd): string {
+function describeFerrules({ ferruleAwg, ferruleConductors }: CableEnd): string {
   const ferrules =
     ferruleConductors === null ? 'Ferrules' : formatCount(ferruleConductors, 'ferrule');
   return ferruleAwg === null ? ferrules : `${ferrules}, ${ferruleAwg} AWG`;
 }
 
-/** Formats "XLR 3 male", "2 × RCA male", "3 ferrules, 22 AWG" or a connector "with" its ferrules. */
-export function describeEnd(end: CableEnd, catalog: Catalog): string {
+/** Formats "XLR 3 male", "2 × RCA male" or, for a ferrule end, "3 ferrules, 22 AWG". */
+export function describeTermination(end: CableEnd, catalog: Catalog): string {
   if (end.kind === 'ferrule') return describeFerrules(end);
   const connector = catalog.connectors.findById(end.connectorId);
   if (!connector) return 'Not set';
   const name = describeConnector(connector, end.gender);
-  const connectors = end.connectorCount > 1 ? `${end.connectorCount} × ${name}` : name;
-  return end.ferruleConductors === null
-    ? connectors
-    : `${connectors} with ${describeFerrules(end)}`;
+  return end.connectorCount > 1 ? `${end.connectorCount} × ${name}` : name;
+}
+
+/** Formats "with 3 ferrules, 22 AWG" for a connector that has them, and otherwise "". */
+export function describeTerminalFerrules(end: CableEnd): string {
+  const hasFerrules = end.kind === 'connector' && end.ferruleConductors !== null;
+  return hasFerrules ? `with ${describeFerrules(end)}` : '';
+}
+
+export function describeEnd(end: CableEnd, catalog: Catalog): string {
+  return `${describeTermination(end, catalog)} ${describeTerminalFerrules(end)}`.trimEnd();
 }
 
 /** Lower-cases a listed colour. The user's own text, such as "RAL 5015", is unchanged. */

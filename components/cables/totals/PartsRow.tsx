@@ -10,6 +10,7 @@ import { SPACING } from '@/theme/metrics';
 
 const ART_WIDTH = 64;
 const SWATCH_SIZE = 22;
+const MIN_DETAIL_WIDTH = 80;
 
 /** Draws the line's end or colour. A line of several colours gets their swatches, overlapping. */
 function LineArt({ line: { end, colour, breakdown } }: { line: PartsLine }): ReactElement {
@@ -37,7 +38,7 @@ function LineText({ line, isPart }: { line: PartsLine; isPart?: boolean }): Reac
         </Text>
         <Text variant={isPart ? 'body' : 'total'}>{amount}</Text>
       </HStack>
-      <HStack gap="none" wrap justify="flex-end">
+      <HStack gap="none" align="flex-start" wrap justify="flex-end">
         {detail ? (
           <Text variant="caption" color="quiet" style={styles.detail}>
             {detail}
@@ -58,7 +59,7 @@ function LineText({ line, isPart }: { line: PartsLine; isPart?: boolean }): Reac
 
 export function PartsRow({ line }: { line: PartsLine }): ReactElement {
   const styles = useStyles();
-  const paddingLeft = (line.end ? ART_WIDTH : SWATCH_SIZE) + SPACING.md;
+  const artWidth = line.end ? ART_WIDTH : SWATCH_SIZE;
   return (
     <VStack role="listitem" style={styles.row}>
       <HStack gap="md">
@@ -66,8 +67,10 @@ export function PartsRow({ line }: { line: PartsLine }): ReactElement {
         <LineText line={line} />
       </HStack>
       {line.breakdown.map((part) => (
-        <HStack key={part.id} style={{ paddingLeft }}>
-          {part.colour ? <ColourSwatch colour={part.colour} size={14} /> : null}
+        <HStack key={part.id} gap="md" align="flex-start">
+          <View style={[styles.partArt, { width: artWidth }]}>
+            {part.colour ? <ColourSwatch colour={part.colour} size={14} /> : null}
+          </View>
           <LineText line={part} isPart />
         </HStack>
       ))}
@@ -77,7 +80,8 @@ export function PartsRow({ line }: { line: PartsLine }): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   row: { paddingVertical: 10, borderTopWidth: 1, borderTopColor: colors.well },
-  detail: { flexGrow: 1, paddingRight: SPACING.sm },
+  detail: { flexGrow: 1, flexBasis: MIN_DETAIL_WIDTH, paddingRight: SPACING.sm },
+  partArt: { alignItems: 'flex-end', paddingTop: SPACING.xs },
   swatchPair: { width: SWATCH_SIZE, height: SWATCH_SIZE },
   secondSwatch: { position: 'absolute', right: 0, bottom: 0 },
 }));
