@@ -5,7 +5,7 @@ import { POINTS_PER_INCH } from '../../lib/pdf/pageLayout';
 import { launchChromium } from './chromium';
 
 const enqueue = pLimit(1);
-let warmPage: Page | undefined;
+let cachedPage: Page | undefined;
 
 async function openPage(): Promise<Page> {
   const browser = await launchChromium();
@@ -15,9 +15,9 @@ async function openPage(): Promise<Page> {
 /** Prints as expo-print does on Android: scripts off, and margins from the HTML's `@page` rule. */
 export function printWithChromium(html: string, { width, height }: PageLayout): Promise<Buffer> {
   return enqueue(async () => {
-    if (!warmPage || warmPage.isClosed()) warmPage = await openPage();
-    await warmPage.setContent(html);
-    return warmPage.pdf({
+    if (!cachedPage || cachedPage.isClosed()) cachedPage = await openPage();
+    await cachedPage.setContent(html);
+    return cachedPage.pdf({
       width: `${width / POINTS_PER_INCH}in`,
       height: `${height / POINTS_PER_INCH}in`,
     });

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { BUILT_IN_CATALOG } from '@/lib/catalog/builtIn';
 import { createCatalog } from '@/lib/catalog/catalog';
+import type { CatalogRows } from '@/lib/catalog/catalog';
 import type { ProjectData } from '@/lib/db/tables';
 import type { PageLayout, PrintEngine } from '@/lib/pdf/printer';
 import { printReport } from '@/lib/pdf/printReport';
@@ -51,16 +52,17 @@ async function drawBlankPhoto(data: ProjectData, fileName: string): Promise<Enco
   return { bytes: await canvas.encode('jpeg'), width, height };
 }
 
-/** Runs the app's own report pipeline on Node, with the built-in catalogue. */
+/** Runs the app's own report pipeline on Node. */
 export function printOnNode(
   data: ProjectData,
   engine: PrintEngine,
   options: Omit<ReportOptions, 'issuedAt'>,
+  catalogRows: CatalogRows = BUILT_IN_CATALOG,
 ): Promise<Uint8Array> {
   return printReport(
     {
       data,
-      catalog: createCatalog(BUILT_IN_CATALOG),
+      catalog: createCatalog(catalogRows),
       options: { ...options, issuedAt: new Date() },
     },
     {

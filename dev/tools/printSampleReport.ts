@@ -32,5 +32,5 @@ async function printSampleReport(): Promise<void> {
   console.log(`Wrote ${OUTPUT_DIRECTORY}/report.pdf`);
 }
 
-// The warm Chromium would keep the process alive.
+// The open Chromium would keep the process alive.
 void printSampleReport().then(() => process.exit());

@@ -2,7 +2,7 @@ export const MARKUP_TEXT = `<script>alert("x")</script> & 'quotes' 8 Ω Łódź 
 
 export const LONG_WORD = 'abcdefghij'.repeat(30);
 
-/** Over 3,000 letters, in which no sentence repeats. */
+/** Over 3,000 characters, in which no sentence repeats. */
 export const LONG_NOTE = Array.from(
   { length: 100 },
   (_, index) => `Café ${index} is <narrow> & très chaud.`,

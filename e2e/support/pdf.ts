@@ -5,7 +5,7 @@ import { findScreen, pressButton, pressOption, pressTab } from './app';
 import { expect } from './test';
 
 /** Positions are in points from the page's top left corner. `y` is the baseline. */
-export interface PdfTextItem {
+interface PdfTextItem {
   text: string;
   x: number;
   y: number;
@@ -13,7 +13,7 @@ export interface PdfTextItem {
   height: number;
 }
 
-export interface PdfPage {
+interface PdfPage {
   width: number;
   height: number;
   items: PdfTextItem[];

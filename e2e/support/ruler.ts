@@ -9,7 +9,7 @@ const TOLERANCE_POINTS = 0.2;
 const ALL_TICKS_OFFSET = 11;
 const INCH_TICKS_OFFSET = 23.5;
 
-/** Measures the ruler's ink on the rendered page. */
+/** Measures the ruler's ticks on the rendered page. */
 export async function expectTrueRuler(pdf: Pdf) {
   expect(pdf.text.split(RULER_TITLE)).toHaveLength(2);
   const pageIndex = pdf.pages.findIndex(({ text }) => text.includes(RULER_TITLE));

@@ -13,7 +13,7 @@ export async function countPages(parts: readonly Uint8Array[]): Promise<number> 
   return pageCount;
 }
 
-/** Appends the other parts to the first, then stamps every page. Failing to stamp is no failure. */
+/** Appends `otherParts` to `firstPart` and stamps every page. A stamping error is ignored. */
 export async function assemblePdf(
   [firstPart, ...otherParts]: readonly Uint8Array[],
   title: string,

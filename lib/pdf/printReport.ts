@@ -1,5 +1,5 @@
 // The entry to the renderers and the PDF library. The app loads it with `import()` on first use.
-import { compact, sum, sumBy } from 'es-toolkit';
+import { compact, sum, sumBy, zip } from 'es-toolkit';
 import { flattenBlocks } from '@/lib/report/blocks';
 import {
   collectCss,
@@ -13,6 +13,7 @@ import { renderCover } from '@/lib/report/firstPage';
 import type { Html } from '@/lib/report/html';
 import { countPhotos } from '@/lib/report/parts/photos';
 import type { ReportContext, ReportOptions } from '@/lib/report/section';
+import { REPORT_SECTIONS } from '@/lib/report/sectionRegistry';
 import { throwIfCancelled } from '@/lib/tasks/task';
 import type { TaskControl } from '@/lib/tasks/task';
 import { formatDateTime } from '@/lib/text/dates';
@@ -23,7 +24,7 @@ import { loadLogoDataUri, loadPhotoDataUri } from './printImages';
 import type { ImageSource } from './printImages';
 import { printInParts } from './printInParts';
 
-export interface PrintServices extends ImageSource {
+interface PrintServices extends ImageSource {
   printer: Printer;
 }
 
@@ -68,23 +69,39 @@ function createChapterPrinter(
   };
 }
 
-/** The cover is printed last, when the page on which each section starts is known. */
+interface Cover {
+  parts: Uint8Array[];
+  pageCount: number;
+}
+
+/** The cover is printed last, when the `pageCounts` of the sections are known. */
 async function printCover(
   context: ReportContext,
   logoUri: string | null,
-  sections: readonly Uint8Array[][],
+  pageCounts: readonly number[],
   printChapter: PrintChapter,
-): Promise<Uint8Array[]> {
-  const pageCounts = await Promise.all(sections.map(countPages));
-  function printWithPageCount(coverPageCount: number): Promise<Uint8Array[]> {
-    const pageNumbers = sections.map(
-      (_parts, index) => coverPageCount + sum(pageCounts.slice(0, index)) + 1,
+): Promise<Cover> {
+  async function printWithPageCount(coverPageCount: number): Promise<Cover> {
+    const pageNumbers = pageCounts.map(
+      (_count, index) => coverPageCount + sum(pageCounts.slice(0, index)) + 1,
     );
-    return printChapter(flattenBlocks(renderCover(context, logoUri, pageNumbers)));
+    const parts = await printChapter(flattenBlocks(renderCover(context, logoUri, pageNumbers)));
+    return { parts, pageCount: await countPages(parts) };
   }
   const cover = await printWithPageCount(1);
-  const coverPageCount = await countPages(cover);
-  return coverPageCount === 1 ? cover : printWithPageCount(coverPageCount);
+  return cover.pageCount === 1 ? cover : printWithPageCount(cover.pageCount);
+}
+
+/** Returns one title for each page of the report. Those of the cover are empty. */
+function listSectionTitles(
+  { sectionKeys }: ReportOptions,
+  cover: Cover,
+  pageCounts: readonly number[],
+): string[] {
+  const titles = ['', ...sectionKeys.map((key) => REPORT_SECTIONS[key].title)];
+  return zip(titles, [cover.pageCount, ...pageCounts]).flatMap(([title, pageCount]) =>
+    Array<string>(pageCount).fill(title),
+  );
 }
 
 export async function printReport(
@@ -103,18 +120,20 @@ export async function printReport(
   const printChapter = createChapterPrinter(chapters, options, services, control);
   const printedChapters: Uint8Array[][] = [];
   for (const chapter of chapters) printedChapters.push(await printChapter(chapter));
-  const cover = hasCover(options)
-    ? await printCover(context, logoUri, printedChapters, printChapter)
-    : [];
+  const parts = printedChapters.flat();
+  let sectionTitles: string[] = [];
+  if (hasCover(options)) {
+    const pageCounts = await Promise.all(printedChapters.map(countPages));
+    const cover = await printCover(context, logoUri, pageCounts, printChapter);
+    parts.unshift(...cover.parts);
+    sectionTitles = listSectionTitles(options, cover, pageCounts);
+  }
 
   throwIfCancelled(control);
-  return assemblePdf(
-    [...cover, ...printedChapters.flat()],
-    `${name}: ${getReportTitle(options.sectionKeys)}`,
-    {
-      layout: getPageLayout(options.paper),
-      names: compact([name, jobNo]),
-      dateText: `Issued ${formatDateTime(options.issuedAt)}`,
-    },
-  );
+  return assemblePdf(parts, `${name}: ${getReportTitle(options.sectionKeys)}`, {
+    layout: getPageLayout(options.paper),
+    names: compact([name, jobNo]),
+    dateText: `Issued ${formatDateTime(options.issuedAt)}`,
+    sectionTitles,
+  });
 }

@@ -1,5 +1,6 @@
 import { grayscale, StandardFonts } from '@cantoo/pdf-lib';
 import type { PDFDocument, PDFFont } from '@cantoo/pdf-lib';
+import { sumBy } from 'es-toolkit';
 import { joinDetails } from '@/lib/text/phrases';
 import { getPrintableWidth } from './pageLayout';
 import type { PageLayout } from './printer';
@@ -9,17 +10,24 @@ export interface Footer {
   /** Users' text. One that the built-in font cannot draw is left out. */
   names: readonly string[];
   dateText: string;
+  /** The title of each page's section, by page index. */
+  sectionTitles: readonly string[];
 }
 
 const FONT_SIZE = 8;
 const COLOR = grayscale(0.33);
 const BASELINE_BELOW_CONTENT = 20;
-const PAGE_NUMBER_WIDTH = 90;
+const PAGE_TEXT_WIDTH = 190;
+
+/** Measures each character alone, because `widthOfTextAtSize` applies kerning and `drawText` does not. */
+function measureText(text: string, font: PDFFont): number {
+  return sumBy([...text], (character) => font.widthOfTextAtSize(character, FONT_SIZE));
+}
 
 function truncateToWidth(text: string, font: PDFFont, maxWidth: number): string {
   let width = 0;
   for (const [index, character] of [...text].entries()) {
-    width += font.widthOfTextAtSize(character, FONT_SIZE);
+    width += measureText(character, font);
     if (width > maxWidth) return `${text.slice(0, index)}…`;
   }
   return text;
@@ -30,8 +38,8 @@ function composeFooterText({ layout, names, dateText }: Footer, font: PDFFont): 
   const drawableNames = names.filter((name) =>
     [...name].every((character) => characters.has(character)),
   );
-  const dateWidth = font.widthOfTextAtSize(dateText, FONT_SIZE);
-  const maxWidth = getPrintableWidth(layout) - PAGE_NUMBER_WIDTH - dateWidth;
+  const dateWidth = measureText(dateText, font);
+  const maxWidth = getPrintableWidth(layout) - PAGE_TEXT_WIDTH - dateWidth;
   return joinDetails(truncateToWidth(joinDetails(...drawableNames), font, maxWidth), dateText);
 }
 
@@ -44,8 +52,11 @@ export async function stampFooters(pdf: PDFDocument, footer: Footer): Promise<vo
   const pages = pdf.getPages();
 
   pages.forEach((page, index) => {
-    const pageText = `Page ${index + 1} of ${pages.length}`;
-    const pageTextX = width - margins.right - font.widthOfTextAtSize(pageText, FONT_SIZE);
+    const pageText = joinDetails(
+      footer.sectionTitles[index],
+      `Page ${index + 1} of ${pages.length}`,
+    );
+    const pageTextX = width - margins.right - measureText(pageText, font);
     page.setFont(font);
     page.drawText(footerText, { ...style, x: margins.left });
     page.drawText(pageText, { ...style, x: pageTextX });

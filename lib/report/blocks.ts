@@ -1,5 +1,5 @@
 import { html } from './html';
-import type { Html } from './html';
+import type { Content, Html } from './html';
 
 interface LeadingBlock {
   leading: Html;
@@ -27,7 +27,7 @@ export function flattenBlocks(blocks: Blocks): Html[] {
       headings.push(block.leading);
     } else {
       flattened.push(
-        headings.length > 0 ? html`<div class="keep">${headings}${block}</div>` : block,
+        headings.length > 0 ? html`<div class="keep-together">${headings}${block}</div>` : block,
       );
       headings = [];
     }
@@ -36,7 +36,10 @@ export function flattenBlocks(blocks: Blocks): Html[] {
 }
 
 /** Appends `trailing`, such as a total, so that it never starts a page of its own. */
-export function keepWithPrevious(blocks: Blocks, trailing: Html): Html[] {
+export function keepWithPrevious(blocks: Blocks, trailing: Content): Html[] {
   const flattened = flattenBlocks(blocks);
-  return [...flattened.slice(0, -1), html`<div class="keep">${flattened.at(-1)}${trailing}</div>`];
+  return [
+    ...flattened.slice(0, -1),
+    html`<div class="keep-together">${flattened.at(-1)}${trailing}</div>`,
+  ];
 }

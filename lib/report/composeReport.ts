@@ -1,9 +1,8 @@
 import { flattenBlocks, keepWithNext } from './blocks';
 import { getReportTitle } from './exportSettings';
-import { FIRST_PAGE_CSS, renderMasthead } from './firstPage';
+import { FIRST_PAGE_CSS, renderReportHeader } from './firstPage';
 import { html } from './html';
 import type { Html } from './html';
-import { renderHeading } from './parts/text';
 import { REPORT_CSS } from './reportCss';
 import type { ReportContext, ReportOptions } from './section';
 import { describeSectionCount, REPORT_SECTIONS } from './sectionRegistry';
@@ -24,12 +23,12 @@ export function collectCss({ sectionKeys }: ReportOptions): string {
 export function composeSection(key: SectionKey, context: ReportContext): Html[] {
   const title = html`<div class="title">
     <h2>${REPORT_SECTIONS[key].title}</h2>
-    <span class="quiet">${describeSectionCount(key, context.data)}</span>
+    <span class="muted">${describeSectionCount(key, context.data)}</span>
   </div>`;
   return flattenBlocks([keepWithNext(title), SECTION_RENDERERS[key].render(context)]);
 }
 
-/** A report without a cover: the first section starts under the masthead. */
+/** A report without a cover: the first section starts under the report header. */
 export function composeShortReport(context: ReportContext, logoUri: string | null): Html[] {
   const { sectionKeys } = context.options;
   const sections = sectionKeys.map((key, index) => {
@@ -37,9 +36,8 @@ export function composeShortReport(context: ReportContext, logoUri: string | nul
       const [firstBlock, ...otherBlocks] = composeSection(key, context);
       return [firstBlock && html`<div class="new-page">${firstBlock}</div>`, otherBlocks];
     }
-    const { title } = REPORT_SECTIONS[key];
-    const isNamedByMasthead = title === getReportTitle(sectionKeys);
-    return [!isNamedByMasthead && renderHeading(title), SECTION_RENDERERS[key].render(context)];
+    const isNamedByHeader = REPORT_SECTIONS[key].title === getReportTitle(sectionKeys);
+    return isNamedByHeader ? SECTION_RENDERERS[key].render(context) : composeSection(key, context);
   });
-  return flattenBlocks([renderMasthead(context, logoUri), sections]);
+  return flattenBlocks([renderReportHeader(context, logoUri), sections]);
 }

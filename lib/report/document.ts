@@ -4,12 +4,15 @@ import type { Html } from './html';
 
 const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:";
 
+/** WebKit prints a CSS pixel as 0.8 pt, and Chromium as 0.75 pt. This gives both one type size. */
+const WEBKIT_CSS = `main { zoom: ${75 / 80}; }`;
+
 /**
  * Chromium takes its margins only from `@page`, and WebKit only from the printer. Chromium would
  * also lay the report out for a screen first, which nobody sees.
  */
 export function buildEngineCss(engine: PrintEngine, { margins }: PageLayout): string {
-  if (engine === 'webkit') return '';
+  if (engine === 'webkit') return WEBKIT_CSS;
   const { top, right, bottom, left } = margins;
   return `
 @page { margin: ${top}pt ${right}pt ${bottom}pt ${left}pt; }

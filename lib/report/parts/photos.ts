@@ -22,11 +22,10 @@ function renderFigure({ fileName, caption }: PhotoFigure): Html {
   </figure>`;
 }
 
-/** Rows of uncropped photos. They only name their files until `embedPhotos` loads them. */
-export function renderPhotoGrid(figures: readonly PhotoFigure[], columnCount = 2): Html[] {
-  const style = `grid-template-columns:repeat(${columnCount},minmax(0,1fr))`;
-  return chunk(figures, columnCount).map(
-    (row) => html`<div class="photo-row" style="${style}">${row.map(renderFigure)}</div>`,
+/** Pairs of uncropped photos. They only name their files until `embedPhotos` loads them. */
+export function renderPhotoGrid(figures: readonly PhotoFigure[]): Html[] {
+  return chunk(figures, 2).map(
+    (pair) => html`<div class="photo-row">${pair.map(renderFigure)}</div>`,
   );
 }
 

@@ -36,7 +36,7 @@ export function renderRuler(paper: Paper): Html {
   const numerals = range(INCH_COUNT + 1).map(
     (inch) => html`<text x="${SCALE_LEFT + inch * POINTS_PER_INCH}" y="66">${inch}</text>`,
   );
-  return html`<div class="keep">
+  return html`<div class="keep-together">
     <svg class="ruler" viewBox="0 0 ${width} ${HEIGHT}">
       <g fill="none" stroke-width="0.6">
         <rect

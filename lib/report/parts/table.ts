@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { flattenBlocks, keepWithNext, keepWithPrevious } from '../blocks';
 import type { Blocks } from '../blocks';
 import { html, trustMarkup } from '../html';
@@ -16,22 +17,22 @@ export interface TableRow {
   note?: Content;
 }
 
-interface Band {
+interface SummaryRow {
   title?: Content;
   /** Printed at the right, such as a subtotal. */
   detail?: Content;
 }
 
-export interface TableGroup extends Band {
+export interface TableGroup extends SummaryRow {
   rows: readonly TableRow[];
   /** Keeps a short group on one page. */
-  isUnbroken?: boolean;
+  isKeptTogether?: boolean;
 }
 
 type Table = ({ rows: readonly TableRow[] } | { groups: readonly TableGroup[] }) & {
   /** The head is left out when every title is empty. */
   columns: readonly TableColumn[];
-  total?: Band;
+  total?: SummaryRow;
   /** For rows that read on their own. Otherwise the head repeats, since WebKit does not repeat it. */
   hasSingleHead?: boolean;
 };
@@ -40,25 +41,36 @@ type Table = ({ rows: readonly TableRow[] } | { groups: readonly TableGroup[] })
 const ROWS_PER_HEAD = 30;
 
 /** Longer text could make an unbreakable row taller than the page. */
-const MAX_UNBROKEN_TEXT_LENGTH = 500;
-const MAX_UNBROKEN_LINE_COUNT = 12;
+const MAX_TEXT_LENGTH = 500;
+const MAX_LINE_COUNT = 12;
 
-function isLongText({ markup }: Html): boolean {
-  if (markup.split('\n').length > MAX_UNBROKEN_LINE_COUNT) return true;
-  if (markup.length <= MAX_UNBROKEN_TEXT_LENGTH) return false;
-  return markup.replace(/<[^>]*>/g, '').length > MAX_UNBROKEN_TEXT_LENGTH;
+/** About what fits on one line across the whole page. */
+const CHARACTERS_PER_LINE = 125;
+
+function isLongText({ markup }: Html, maxLength = MAX_TEXT_LENGTH): boolean {
+  if (markup.split('\n').length > MAX_LINE_COUNT) return true;
+  return markup.length > maxLength && markup.replace(/<[^>]*>/g, '').length > maxLength;
+}
+
+/** Returns the width of the column at `index` as a fraction of the table's. */
+function getWidthFraction(columns: readonly TableColumn[], index: number): number {
+  return (columns[index]?.width ?? 0) / sumBy(columns, ({ width }) => width);
+}
+
+function getMaxCellLength(columns: readonly TableColumn[], index: number): number {
+  const lineLength = CHARACTERS_PER_LINE * getWidthFraction(columns, index);
+  return Math.min(MAX_TEXT_LENGTH, lineLength * MAX_LINE_COUNT);
 }
 
 /** Returns a class name with its rules attached, which is lighter than a style on every row. */
 function defineColumnClass(columns: readonly TableColumn[]): Html {
   const signature = columns.map(({ width, align }) => `${width}${align ? 'r' : ''}`).join('-');
   const className = `c${signature.replace(/\./g, '_')}`;
-  const tracks = columns.map(({ width }) => `minmax(0,${width}fr)`).join(' ');
-  const alignments = columns.map(({ align }, index) =>
-    align ? `.${className}>:nth-child(${index + 1}){text-align:${align}}` : '',
+  const rules = columns.map(
+    ({ align = 'left' }, index) =>
+      `.${className}>:nth-child(${index + 1}){width:${100 * getWidthFraction(columns, index)}%;text-align:${align}}`,
   );
-  const rules = `.${className}{grid-template-columns:${tracks}}${alignments.join('')}`;
-  return trustMarkup(className, [`<style>${rules}</style>`]);
+  return trustMarkup(className, [`<style>${rules.join('')}</style>`]);
 }
 
 /** Long text leaves its cell and flows under the row, where it may continue on the next page. */
@@ -66,7 +78,7 @@ function renderRow(row: TableRow, columns: readonly TableColumn[], columnClass: 
   const notes: Html[] = [];
   const cells = row.cells.map((content, index) => {
     const cell = html`<div>${content}</div>`;
-    if (!isLongText(cell)) return cell;
+    if (!isLongText(cell, getMaxCellLength(columns, index))) return cell;
     notes.push(html`<b>${columns[index]?.title}</b>${cell}`);
     return html`<small>See below</small>`;
   });
@@ -77,14 +89,19 @@ function renderRow(row: TableRow, columns: readonly TableColumn[], columnClass: 
   const noteRow = html`<div class="row-note">${notes}</div>`;
   return isLongText(noteRow)
     ? [cellRow, noteRow]
-    : html`<div class="keep">${cellRow}${noteRow}</div>`;
+    : html`<div class="keep-together">${cellRow}${noteRow}</div>`;
 }
 
-function renderBand({ title, detail }: Band, className = ''): Html {
-  return html`<div class="band ${className}"><span>${title}</span><span>${detail}</span></div>`;
+function renderSummaryRow({ title, detail }: SummaryRow, className = ''): Html {
+  return html`<div class="summary-row ${className}">
+    <span>${title}</span><span>${detail}</span>
+  </div>`;
 }
 
-/** Rows are grids, because WebKit splits a `<tr>` across pages. Empty groups are left out. */
+/**
+ * A row is one line of inline blocks: WebKit splits a `<tr>` across pages, and a grid is slower to
+ * paginate. Empty groups are left out.
+ */
 export function renderTable(table: Table): Blocks {
   const { columns, total, hasSingleHead } = table;
   const allGroups: readonly TableGroup[] =
@@ -100,17 +117,17 @@ export function renderTable(table: Table): Blocks {
 
   function renderGroup(group: TableGroup): Blocks {
     const groupBlocks = [
-      group.title ? keepWithNext(renderBand(group)) : null,
+      group.title ? keepWithNext(renderSummaryRow(group)) : null,
       group.rows.map((row, index) => [
         !hasSingleHead && index % ROWS_PER_HEAD === 0 && head,
         renderRow(row, columns, columnClass),
       ]),
     ];
-    return group.isUnbroken
-      ? html`<div class="keep">${flattenBlocks(groupBlocks)}</div>`
+    return group.isKeptTogether
+      ? html`<div class="keep-together">${flattenBlocks(groupBlocks)}</div>`
       : groupBlocks;
   }
 
   const blocks = [hasSingleHead && head, groups.map(renderGroup)];
-  return total ? keepWithPrevious(blocks, renderBand(total, 'total')) : blocks;
+  return total ? keepWithPrevious(blocks, renderSummaryRow(total, 'total')) : blocks;
 }

@@ -1,25 +1,30 @@
-import { keepWithNext } from '../blocks';
+import { flattenBlocks, keepWithNext } from '../blocks';
 import type { Blocks } from '../blocks';
 import { html } from '../html';
 import type { Content, Html } from '../html';
 
-/** A heading within a section, with an optional `detail` at the right. */
-export function renderHeading(title: Content, detail?: Content): Blocks {
-  return keepWithNext(
-    html`<div class="heading">
-      <h3>${title}</h3>
-      <span class="quiet">${detail}</span>
-    </div>`,
-  );
+interface Subsection {
+  title: Content;
+  /** Printed at the right of the title. */
+  detail?: Content;
+}
+
+/** A heading, on the same page as the first block of `body`. An empty `body` prints nothing. */
+export function renderSubsection({ title, detail }: Subsection, body: Blocks): Html[] {
+  const heading = html`<div class="heading">
+    <h3>${title}</h3>
+    <span class="muted">${detail}</span>
+  </div>`;
+  return flattenBlocks([keepWithNext(heading), body]);
 }
 
 /** Users' free text of any length, with its line breaks. It may continue on the next page. */
-export function renderProse(text: string | null | undefined): Html[] {
+export function renderParagraphs(text: string | null | undefined): Html[] {
   const paragraphs = (text ?? '')
     .trim()
     .split(/\n\s*\n/)
     .filter(Boolean);
-  return paragraphs.map((paragraph) => html`<p class="prose">${paragraph}</p>`);
+  return paragraphs.map((paragraph) => html`<p class="paragraph">${paragraph}</p>`);
 }
 
 interface Notice {
@@ -35,12 +40,12 @@ export function renderNotice({ lead, message, isUrgent }: Notice): Html {
   </div>`;
 }
 
-/** A row of large figures, each above its label. */
-export function renderFigures(figures: readonly { value: Content; label: string }[]): Html {
-  const cards = figures.map(
+/** A row of large numbers, each above its label. */
+export function renderStatistics(statistics: readonly { value: Content; label: string }[]): Html {
+  const cards = statistics.map(
     ({ value, label }) => html`<div><b>${value}</b><small>${label}</small></div>`,
   );
-  return html`<div class="figures">${cards}</div>`;
+  return html`<div class="statistics">${cards}</div>`;
 }
 
 /** One small grey line for each value that is not empty. */

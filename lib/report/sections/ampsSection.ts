@@ -6,13 +6,16 @@ import { describeChannelTotals, getChannelReadings } from '@/lib/amps/wording';
 import type { Blocks } from '../blocks';
 import { html } from '../html';
 import type { Content, Html } from '../html';
-import { renderDetails, renderHeading, renderProse } from '../parts/text';
+import { renderDetails, renderSubsection, renderParagraphs } from '../parts/text';
 import type { SectionRenderer } from '../section';
 
 const STRIPS_PER_ROW = 4;
 
+/** Longer text could make a narrow strip taller than the page, so it gets the full width. */
+const MAX_NARROW_TEXT_LENGTH = 200;
+
 const AMPS_CSS = `
-.amps-row { display: grid; grid-template-columns: repeat(${STRIPS_PER_ROW}, minmax(0, 1fr)); gap: 8px; padding: 4px 0; }
+.amps-row { display: grid; gap: 8px; padding: 4px 0; }
 .amps-strip { overflow: hidden; border: 1px solid #111; border-radius: 6px; }
 .amps-output { padding: 5px 8px; border-bottom: 1px solid #111; background: #eee; }
 .amps-output > b { display: block; min-height: 16px; }
@@ -38,7 +41,7 @@ function renderDial(gainDb: number | null): Html {
 
 function renderSetting(label: string, value: string | null, detail?: Content): Html {
   return html`<div class="amps-setting">
-    <span class="quiet">${label}</span>
+    <span class="muted">${label}</span>
     <div><b>${value ?? '–'}</b>${renderDetails(detail)}</div>
   </div>`;
 }
@@ -57,14 +60,19 @@ function renderStrip(channel: Channel): Html {
   </div>`;
 }
 
+function hasLongText({ output, destination, limiter }: Channel): boolean {
+  return [output, destination, limiter].join('').length > MAX_NARROW_TEXT_LENGTH;
+}
+
 function renderAmp({ amp, channels }: AmpWithChannels): Blocks {
-  return [
-    renderHeading(amp.name, describeChannelTotals(channels)),
-    channels.length === 0 && renderProse('No channels are listed.'),
-    chunk(channels, STRIPS_PER_ROW).map(
-      (rowChannels) => html`<div class="amps-row keep">${rowChannels.map(renderStrip)}</div>`,
+  const columnCount = channels.some(hasLongText) ? 1 : STRIPS_PER_ROW;
+  const style = `grid-template-columns: repeat(${columnCount}, minmax(0, 1fr))`;
+  return renderSubsection({ title: amp.name, detail: describeChannelTotals(channels) }, [
+    channels.length === 0 && renderParagraphs('No channels are listed.'),
+    chunk(channels.map(renderStrip), columnCount).map(
+      (strips) => html`<div class="amps-row keep-together" style="${style}">${strips}</div>`,
     ),
-  ];
+  ]);
 }
 
 export const ampsSection: SectionRenderer = {

@@ -25,22 +25,19 @@ import { renderRuler } from '../parts/ruler';
 import { renderTable } from '../parts/table';
 import type { TableColumn, TableRow } from '../parts/table';
 import { renderDetails, renderNotice } from '../parts/text';
+import { renderEmptyTickBoxes } from '../parts/tickBoxes';
 import type { ReportContext, SectionRenderer } from '../section';
 
-const DRAWING_WIDTH = 88;
-
 const COLUMNS: TableColumn[] = [
-  { title: 'Label and place', width: 18 },
-  { title: 'Cut', width: 22 },
+  { title: 'Label and place', width: 17 },
+  { title: 'Cut', width: 21 },
   { title: 'End A', width: 23 },
   { title: 'End B', width: 23 },
-  { title: 'Cut · Lbl · A · B · Test', width: 21 },
+  { title: 'Done', width: 16 },
 ];
 
-// One path: five separate boxes a row make a long list print a third slower.
-const STEP_BOXES = html`<svg class="cables-steps">
-  <path d="M.5.5${'h14v14h-14zm20 0'.repeat(5)}" />
-</svg>`;
+// Each row labels its own boxes, because the table's head is only on the first page.
+const STEP_BOXES = renderEmptyTickBoxes(['Cut', 'Lbl', 'A', 'B', 'Test']);
 
 const renderAlert = (text: string): Html => html`<small class="cables-alert">${text}</small>`;
 
@@ -60,7 +57,7 @@ function renderEnd(
   const end = cable[endKey];
   const drawing = getEndDrawing(end, catalog);
   return [
-    renderDrawing(endKey === 'endB' ? mirrorDrawing(drawing) : drawing, DRAWING_WIDTH),
+    renderDrawing(endKey === 'endB' ? mirrorDrawing(drawing) : drawing),
     html`<b>${describeEnd(end, catalog)}</b>`,
     renderDetails(describeHeatshrink(end)),
     warnings.filter(({ endKeys }) => endKeys.includes(endKey)).map(renderWarning),
@@ -102,7 +99,6 @@ function hasInchHeatshrink({ endA, endB }: Cable): boolean {
 export const cablesSection: SectionRenderer = {
   css: `
 .cables-cut { font-size: 17px; line-height: 22px; }
-.cables-steps { width: 96px; height: 16px; fill: none; stroke: #111; }
 .cables-alert { font-weight: 700; color: #111; }
 `,
 

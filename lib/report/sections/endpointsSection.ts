@@ -6,7 +6,7 @@ import type { PlateLayout } from '@/lib/endpoints/plateLayout';
 import { formatCount } from '@/lib/text/phrases';
 import { html } from '../html';
 import type { Html } from '../html';
-import { renderDrawing } from '../parts/drawing';
+import { renderNestedDrawing } from '../parts/drawing';
 import { renderTable } from '../parts/table';
 import type { TableRow } from '../parts/table';
 import { renderDetails } from '../parts/text';
@@ -20,7 +20,7 @@ const ENDPOINTS_CSS = '.endpoints-plate { height: auto; max-height: 600px; }';
 function renderPlate({ width, height, outline, details, faces }: PlateLayout): Html {
   const faceGroups = faces.map(
     ({ drawing, x, y }) =>
-      html`<g transform="translate(${x} ${y})">${renderDrawing(drawing, drawing.width)}</g>`,
+      html`<g transform="translate(${x} ${y})">${renderNestedDrawing(drawing)}</g>`,
   );
   return html`<svg
     class="endpoints-plate"

@@ -3,7 +3,7 @@ import { HEADING_LABELS, NO_RESULT } from '@/lib/fat/fat';
 import type { FatItem } from '@/lib/fat/fat';
 import { groupByHeading, listDevicesWithItems } from '@/lib/fat/itemGroups';
 import type { DeviceWithItems } from '@/lib/fat/itemGroups';
-import { describeExpectedValue } from '@/lib/fat/linkedChecks';
+import { describeExpectedValue, needsRetest } from '@/lib/fat/linkedChecks';
 import type { ChannelsById } from '@/lib/fat/linkedChecks';
 import {
   countResults,
@@ -21,31 +21,29 @@ import { html } from '../html';
 import type { Html } from '../html';
 import { renderTable } from '../parts/table';
 import type { TableRow } from '../parts/table';
-import { renderDetails, renderFigures, renderHeading } from '../parts/text';
-import { renderTickBoxes } from '../parts/tickBoxes';
+import { renderDetails, renderNotice, renderStatistics, renderSubsection } from '../parts/text';
+import { renderTickBox } from '../parts/tickBoxes';
 import type { SectionRenderer } from '../section';
 
 const FAT_CSS = `
-.fat-block { padding-left: 8px; border-left: 2px solid #111; }
-.fat-result { display: flex; align-items: flex-start; gap: 8px; }
-.fat-result > b { flex: none; padding: 0 4px; border-radius: 2px; background: #111; color: #fff; font-size: 9px; line-height: 14px; }
-.fat-signatures { display: grid; grid-template-columns: 3fr 3fr 2fr; gap: 40px 16px; padding-top: 52px; }
+.fat-block { padding-left: 8px; border-left: 1.75pt solid #111; }
+.fat-result { display: flex; justify-content: space-between; padding-top: 1px; }
+.fat-badge { margin-right: 6px; padding: 1px 4px; border-radius: 2px; background: #111; color: #fff; font-size: 10px; }
+.fat-signatures { display: grid; grid-template-columns: 3fr 3fr 2fr; gap: 36px 16px; padding-top: 36px; }
 .fat-signatures > div { padding-top: 3px; border-top: 1px solid #111; }
 `;
 
-const NOTE_COLUMNS = [
-  { title: 'Note', width: 24 },
-  { title: 'Tested', width: 16 },
-];
 const ITEM_COLUMNS = [
-  { title: 'Check', width: 44 },
-  { title: 'Result', width: 16 },
-  ...NOTE_COLUMNS,
+  { title: 'Check', width: 42 },
+  { title: 'Result', width: 21 },
+  { title: 'Note', width: 20 },
+  { title: 'Tested', width: 17 },
 ];
 const FAILURE_COLUMNS = [
-  { title: 'Device', width: 22 },
-  { title: 'Check', width: 38 },
-  ...NOTE_COLUMNS,
+  { title: 'Device', width: 18 },
+  { title: 'Check', width: 35 },
+  { title: 'Note', width: 30 },
+  { title: 'Tested', width: 17 },
 ];
 
 const SIGNATURE_LINES = html`<div class="fat-signatures">
@@ -67,7 +65,7 @@ interface SheetContext {
 
 function renderCounts(items: readonly FatItem[], { isBlank }: SheetContext): Html {
   const counts = countResults(items);
-  return renderFigures([
+  return renderStatistics([
     { label: 'Checks', value: formatNumber(counts.total) },
     ...RESULTS.map((result) => ({
       label: RESULT_LABELS[result].status,
@@ -76,22 +74,37 @@ function renderCounts(items: readonly FatItem[], { isBlank }: SheetContext): Htm
   ]);
 }
 
+function countRetests(items: readonly FatItem[], { channelsById }: SheetContext): number {
+  return items.filter((item) => needsRetest(item, channelsById)).length;
+}
+
+function renderRetestNotice(items: readonly FatItem[], context: SheetContext): Blocks {
+  const retestCount = countRetests(items, context);
+  if (retestCount === 0) return null;
+  return renderNotice({
+    lead: `${formatCount(retestCount, 'check')} to retest.`,
+    message: 'An amp channel was changed after it passed.',
+  });
+}
+
+function renderBadge(item: FatItem, { channelsById }: SheetContext): Html | false {
+  if (item.result === 'fail') return html`<b class="fat-badge">FAIL</b>`;
+  return needsRetest(item, channelsById) && html`<b class="fat-badge">RETEST</b>`;
+}
+
 function renderItemText(item: FatItem, { channelsById }: SheetContext): Html {
   return html`<div>${item.text}${renderDetails(describeExpectedValue(item, channelsById))}</div>`;
 }
 
-function renderNoteCells({ note, testedAt }: FatItem): TableRow['cells'] {
-  return [note, renderDetails(testedAt && formatDateTime(testedAt))];
+function renderTestTime({ testedAt }: FatItem): Html[] {
+  return renderDetails(testedAt && formatDateTime(testedAt));
 }
 
 function renderResult(item: FatItem): Html {
-  const boxes = RECORDED_RESULTS.map((result) => ({
-    label: RESULT_LABELS[result].action,
-    isTicked: item.result === result,
-  }));
-  return html`<div class="fat-result">
-    ${renderTickBoxes(boxes)}${item.result === 'fail' && html`<b>FAIL</b>`}
-  </div>`;
+  const boxes = RECORDED_RESULTS.map((result) =>
+    renderTickBox(item.result === result, RESULT_LABELS[result].action),
+  );
+  return html`<div class="fat-result">${boxes}</div>`;
 }
 
 function renderFailures(devices: readonly DeviceWithItems[], context: SheetContext): Blocks {
@@ -106,41 +119,45 @@ function renderFailures(devices: readonly DeviceWithItems[], context: SheetConte
           cells: [
             html`<b>${device.name}</b>${location}`,
             renderItemText(item, context),
-            ...renderNoteCells(item),
+            item.note,
+            renderTestTime(item),
           ],
         };
       }),
   );
-  if (rows.length === 0) return null;
-  return [
-    renderHeading('Failures', formatCount(rows.length, 'check')),
+  return renderSubsection(
+    { title: 'Failures', detail: formatCount(rows.length, 'check') },
     renderTable({ columns: FAILURE_COLUMNS, rows }),
-  ];
+  );
 }
 
 /** Every row of a program block repeats `blockName`, so that it reads alone after a page break. */
 function buildItemRow(item: FatItem, blockName: string | null, context: SheetContext): TableRow {
   const text = renderItemText(item, context);
   const check = blockName ? html`<div class="fat-block"><b>${blockName}</b>${text}</div>` : text;
-  return { cells: [check, renderResult(item), ...renderNoteCells(item)] };
+  const note = [renderBadge(item, context), item.note];
+  return { cells: [check, renderResult(item), note, renderTestTime(item)] };
 }
 
 function renderDevice({ device, items }: DeviceWithItems, context: SheetContext): Blocks {
-  if (items.length === 0) return null;
   const groups = groupByHeading(items).map(({ heading, blocks }) => ({
     title: HEADING_LABELS[heading],
-    detail: renderDetails(device.name),
+    detail: html`<span class="muted">${device.name}</span>`,
     rows: blocks.flatMap((block) =>
       block.items.map((item) => buildItemRow(item, block.name, context)),
     ),
   }));
+  const retestCount = countRetests(items, context);
   const progress = context.isBlank
     ? formatCount(items.length, 'check')
-    : describeProgress(countResults(items));
-  return [
-    renderHeading(device.name, progress),
+    : joinDetails(
+        describeProgress(countResults(items)),
+        retestCount > 0 && `${retestCount} to retest`,
+      );
+  return renderSubsection(
+    { title: device.name, detail: progress },
     renderTable({ columns: ITEM_COLUMNS, groups, hasSingleHead: true }),
-  ];
+  );
 }
 
 export const fatSection: SectionRenderer = {
@@ -154,10 +171,11 @@ export const fatSection: SectionRenderer = {
     return keepWithPrevious(
       [
         renderCounts(fatItems, context),
+        renderRetestNotice(fatItems, context),
         renderFailures(devices, context),
         devices.map((device) => renderDevice(device, context)),
       ],
-      SIGNATURE_LINES,
+      renderSubsection({ title: 'Sign-off' }, SIGNATURE_LINES),
     );
   },
 };

@@ -6,25 +6,23 @@ import { keepWithNext } from '../blocks';
 import type { Blocks } from '../blocks';
 import { html } from '../html';
 import { renderTable } from '../parts/table';
-import { renderHeading, renderProse } from '../parts/text';
+import { renderSubsection, renderParagraphs } from '../parts/text';
 import type { SectionRenderer } from '../section';
 
 function renderNote(note: Note): Blocks {
   const { title, text } = splitNoteBody(note.body);
-  const titleBlock = html`<div class="notes-title">${title}</div>`;
-  return text ? [keepWithNext(titleBlock), renderProse(text)] : titleBlock;
+  const titleBlock = html`<h4 class="notes-title">${title}</h4>`;
+  return text ? [keepWithNext(titleBlock), renderParagraphs(text)] : titleBlock;
 }
 
 function renderNotes(allNotes: readonly Note[], kind: NoteKind): Blocks {
   const notes = allNotes.filter((note) => note.kind === kind);
-  if (notes.length === 0) return null;
-  return [renderHeading(`${NOTE_KIND_LABELS[kind]} notes`), notes.map(renderNote)];
+  return renderSubsection({ title: `${NOTE_KIND_LABELS[kind]} notes` }, notes.map(renderNote));
 }
 
 function renderReturns(returnItems: readonly ReturnItem[]): Blocks {
-  if (returnItems.length === 0) return null;
-  return [
-    renderHeading('Returns'),
+  return renderSubsection(
+    { title: 'Returns' },
     renderTable({
       columns: [
         { title: 'Item', width: 3 },
@@ -36,11 +34,11 @@ function renderReturns(returnItems: readonly ReturnItem[]): Blocks {
         cells: [html`<b>${item}</b>`, qty, reason, RETURN_STATUS_LABELS[status]],
       })),
     }),
-  ];
+  );
 }
 
 export const notesSection: SectionRenderer = {
-  css: '.notes-title { margin-top: 4px; padding-top: 7px; border-top: 1px solid #bbb; font-weight: 700; }',
+  css: '.notes-title { margin-top: 4px; border-top: 1px solid #bbb; }',
   render: ({ data }) => [
     renderNotes(data.notes, 'design'),
     renderNotes(data.notes, 'install'),

@@ -1,4 +1,4 @@
-import { chunk, sortBy } from 'es-toolkit';
+import { chunk, partition, sortBy } from 'es-toolkit';
 import { getEndDrawing } from '@/lib/art';
 import { joinCableRows } from '@/lib/cables/cableRows';
 import type { Catalog } from '@/lib/catalog/catalog';
@@ -15,12 +15,11 @@ import type { Content, Html } from '../html';
 import { renderDrawing } from '../parts/drawing';
 import { renderTable } from '../parts/table';
 import type { TableColumn, TableRow } from '../parts/table';
-import { renderDetails, renderHeading, renderNotice } from '../parts/text';
+import { renderDetails, renderSubsection, renderNotice } from '../parts/text';
 import type { SectionRenderer } from '../section';
 
-const DRAWING_WIDTH = 60;
-const PINOUTS_PER_ROW = 2;
-const MAX_UNBROKEN_ROW_COUNT = 10;
+const CARDS_PER_ROW = 2;
+const MAX_ROWS_KEPT_TOGETHER = 10;
 
 const COLUMNS: TableColumn[] = [
   { title: 'Part', width: 8 },
@@ -34,7 +33,7 @@ function listColumns(sparePercent: number | null): TableColumn[] {
 }
 
 function buildRow(line: PartsLine, name: Content, amount: Content): TableRow {
-  const cells = [name, html`<span class="quiet">${line.detail}</span>`, amount];
+  const cells = [name, html`<span class="muted">${line.detail}</span>`, amount];
   return {
     cells: line.amountWithSpare ? [...cells, `${line.amountWithSpare} with spare`] : cells,
     note: line.warning && html`<b>${line.warning}</b>`,
@@ -42,7 +41,7 @@ function buildRow(line: PartsLine, name: Content, amount: Content): TableRow {
 }
 
 function buildRows(line: PartsLine, catalog: Catalog): TableRow[] {
-  const drawing = line.end && renderDrawing(getEndDrawing(line.end, catalog), DRAWING_WIDTH);
+  const drawing = line.end && renderDrawing(getEndDrawing(line.end, catalog));
   const name = html`<div class="parts-name">${drawing}${line.name}</div>`;
   return [
     buildRow(line, name, html`<b>${line.amount}</b>`),
@@ -62,17 +61,27 @@ function renderPinout({ title, columns, rows, note }: Pinout): Html {
       cells: [html`<span class="mono">${contact}</span>`, ...signals],
     })),
   });
-  return html`<div class="card"><b>${title}</b>${flattenBlocks(table)}${renderDetails(note)}</div>`;
+  return html`<div><b>${title}</b>${flattenBlocks(table)}${renderDetails(note)}</div>`;
+}
+
+/** Cards of similar height share a row. The pinouts that have only a note share the last card. */
+function renderPinoutCards(pinouts: readonly Pinout[]): Html[] {
+  const [tablePinouts, notePinouts] = partition(pinouts, ({ rows }) => rows.length > 0);
+  const cards = [...chunk(sortBy(tablePinouts, [({ rows }) => -rows.length]), 1), notePinouts]
+    .filter((cardPinouts) => cardPinouts.length > 0)
+    .map((cardPinouts) => html`<div class="card">${cardPinouts.map(renderPinout)}</div>`);
+  return chunk(cards, CARDS_PER_ROW).map((row) => html`<div class="parts-pinouts">${row}</div>`);
 }
 
 export const partsSection: SectionRenderer = {
   css: `
 .parts-name { display: flex; gap: 10px; }
-.parts-name svg { flex: none; margin: -4px 0; }
+.parts-name .image { flex: none; width: 60px; height: 25px; margin: -4px 0; }
 .parts-breakdown { padding-left: 16px; color: #555; }
 .parts-pinouts { display: grid; grid-template-columns: 1fr 1fr; gap: 10px; padding: 5px 0; break-inside: avoid; }
 .parts-pinouts .row { padding: 3px 0; }
-.parts-pinouts small { padding-top: 6px; }
+.parts-pinouts .row > * { padding-left: 0; }
+.parts-pinouts div + small, .parts-pinouts .card > div + div { padding-top: 6px; }
 `,
 
   render({ data, catalog }) {
@@ -84,19 +93,17 @@ export const partsSection: SectionRenderer = {
     const titleSuffixes: Record<string, Content> = { cable: reelText, heatshrink: ' cut list' };
     const groups = buildPartsList(cables, catalog, options).map(({ id, title, total, lines }) => {
       const rows = lines.flatMap((line) => buildRows(line, catalog));
-      const isUnbroken = rows.length <= MAX_UNBROKEN_ROW_COUNT;
-      return { title: [title, titleSuffixes[id]], detail: total, rows, isUnbroken };
+      const isKeptTogether = rows.length <= MAX_ROWS_KEPT_TOGETHER;
+      return { title: [title, titleSuffixes[id]], detail: total, rows, isKeptTogether };
     });
     const builtCables = cables.filter((cable) => !cable.bought);
-    // Cards of similar height share a row.
-    const pinouts = sortBy(listPinouts(builtCables, catalog), [({ rows }) => -rows.length]);
     return [
       siteRequirement &&
         renderNotice({ lead: 'Cable rating required on this site:', message: siteRequirement }),
       renderTable({ columns: listColumns(options.sparePercent), groups, hasSingleHead: true }),
-      renderHeading('Pinouts in use'),
-      chunk(pinouts, PINOUTS_PER_ROW).map(
-        (row) => html`<div class="parts-pinouts">${row.map(renderPinout)}</div>`,
+      renderSubsection(
+        { title: 'Pinouts in use' },
+        renderPinoutCards(listPinouts(builtCables, catalog)),
       ),
     ];
   },

@@ -7,7 +7,7 @@ import { formatCount, joinDetails } from '@/lib/text/phrases';
 import { html } from '../html';
 import { renderPhotoGrid } from '../parts/photos';
 import type { PhotoFigure } from '../parts/photos';
-import { renderDetails, renderHeading, renderProse } from '../parts/text';
+import { renderDetails, renderSubsection, renderParagraphs } from '../parts/text';
 import type { ReportContext, SectionRenderer } from '../section';
 import { listOwnerPhotos } from './survey/actionTables';
 
@@ -35,14 +35,15 @@ export const photosSection: SectionRenderer = {
     const hasRooms = groups.some(({ roomId }) => roomId);
     return [
       surveyPhotos.length > 0 &&
-        renderProse(
+        renderParagraphs(
           `See Site survey for ${formatCount(surveyPhotos.length, 'photo')} of the site and its rooms.`,
         ),
-      groups.map(({ roomId, name, photos }) => [
-        hasRooms &&
-          renderHeading(roomId ? name : 'Other photos', formatCount(photos.length, 'photo')),
-        renderPhotoGrid(photos.map((photo) => toFigure(photo, roomId ? name : null))),
-      ]),
+      groups.map(({ roomId, name, photos }) => {
+        const grid = renderPhotoGrid(photos.map((photo) => toFigure(photo, roomId ? name : null)));
+        const title = roomId ? name : 'Other photos';
+        const detail = formatCount(photos.length, 'photo');
+        return hasRooms ? renderSubsection({ title, detail }, grid) : grid;
+      }),
     ];
   },
 };

@@ -6,7 +6,7 @@ import { joinDetails } from '@/lib/text/phrases';
 import type { Blocks } from '../blocks';
 import { html } from '../html';
 import type { Html } from '../html';
-import { renderHeading } from '../parts/text';
+import { renderSubsection } from '../parts/text';
 
 /** A panel is 19 in wide, and 1 RU is 1.75 in high. */
 const PANEL_ASPECT_RATIO = 19 / 1.75;
@@ -39,7 +39,7 @@ function describeMounting(gear: Gear): string {
 }
 
 function renderZeroRuGear(gear: Gear): Html {
-  return html`<div class="card keep rack-side">
+  return html`<div class="card keep-together rack-side">
     <small>Beside the rack</small><b>${gear.name}</b><small>${describeMounting(gear)}</small>
   </div>`;
 }
@@ -79,8 +79,8 @@ export function renderRackElevation({
   blocks.push(html`<div class="rack-end"></div>`);
 
   const fitsOnePage = totalRu * MIN_UNIT_HEIGHT <= MAX_RACK_HEIGHT;
-  return [
-    renderHeading('Front elevation', joinDetails(roomName, `${totalRu} RU, to scale`)),
+  return renderSubsection(
+    { title: 'Front elevation', detail: joinDetails(roomName, `${totalRu} RU, to scale`) },
     fitsOnePage ? html`<div>${blocks}</div>` : blocks,
-  ];
+  );
 }

@@ -9,9 +9,12 @@ import { joinDetails } from '@/lib/text/phrases';
 import type { Blocks } from '../blocks';
 import { html } from '../html';
 import { renderTable } from '../parts/table';
-import { renderFigures, renderHeading, renderNotice } from '../parts/text';
+import { renderStatistics, renderSubsection, renderNotice } from '../parts/text';
 import type { SectionRenderer } from '../section';
 import { RACK_ELEVATION_CSS, renderRackElevation } from './rackElevation';
+
+/** A taller elevation may need a page of its own, so the circuit split fills the first page. */
+const MAX_FIRST_PAGE_RU = 20;
 
 const SUMMARY_CSS = `
 .rack-line { padding-bottom: 6px; }
@@ -32,7 +35,7 @@ function renderCircuitCounts({ countByLoad, countByDevice }: CircuitPlan): Block
 function renderSummary({ summary, warnings, ratingOffer }: RackPlan): Blocks {
   const plugCounts = joinDetails(...describePlugCounts(summary));
   return [
-    renderFigures(listRackFigures(summary)),
+    renderStatistics(listRackFigures(summary)),
     plugCounts && html`<p class="rack-line">Power connectors: <b>${plugCounts}</b></p>`,
     renderCircuitCounts(summary.power),
     warnings.map(renderNotice),
@@ -50,8 +53,8 @@ function renderCircuitSplit({ summary: { power }, settings }: RackPlan): Blocks 
     `Known draw: ${formatCurrent(power.totalDraw)}`,
     describeUsableCurrent(settings),
   );
-  return [
-    renderHeading('Suggested split', detail),
+  return renderSubsection(
+    { title: 'Suggested split', detail },
     renderTable({
       columns: [
         { title: 'Circuit', width: 1.5 },
@@ -60,13 +63,15 @@ function renderCircuitSplit({ summary: { power }, settings }: RackPlan): Blocks 
       ],
       rows,
     }),
-  ];
+  );
 }
 
 export const rackSection: SectionRenderer = {
   css: SUMMARY_CSS + RACK_ELEVATION_CSS,
   render({ data }) {
     const plan = buildRackPlan(data);
-    return [renderSummary(plan), renderRackElevation(plan), renderCircuitSplit(plan)];
+    const details = [renderRackElevation(plan), renderCircuitSplit(plan)];
+    if (plan.summary.totalRu > MAX_FIRST_PAGE_RU) details.reverse();
+    return [renderSummary(plan), details];
   },
 };

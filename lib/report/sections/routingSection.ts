@@ -38,7 +38,7 @@ function renderBranch({ route, cableLabel }: LinkedRoute): Html {
 }
 
 function renderFlow(source: string, routes: readonly LinkedRoute[]): Html {
-  return html`<div class="routing-flow keep">
+  return html`<div class="routing-flow keep-together">
     <div class="routing-node routing-source">${source}</div>
     <div>${routes.map(renderBranch)}</div>
   </div>`;

@@ -6,7 +6,7 @@ import type { StandardsRows } from '@/lib/standards/standards';
 import type { Blocks } from '../blocks';
 import { html } from '../html';
 import { renderTable } from '../parts/table';
-import { renderHeading, renderProse } from '../parts/text';
+import { renderSubsection, renderParagraphs } from '../parts/text';
 import type { SectionRenderer } from '../section';
 
 function renderCableTypes(rows: StandardsRows, catalog: Catalog): Blocks {
@@ -35,7 +35,7 @@ function renderCableTypes(rows: StandardsRows, catalog: Catalog): Blocks {
 }
 
 function renderTitledText(title: string, text: string | null | undefined): Blocks {
-  return text ? [renderHeading(title), renderProse(text)] : null;
+  return renderSubsection({ title }, renderParagraphs(text));
 }
 
 export const standardsSection: SectionRenderer = {
@@ -45,8 +45,10 @@ export const standardsSection: SectionRenderer = {
       ? `${describeHeatshrink(standard)}. The pull list gives each end’s own.`
       : null;
     return [
-      renderTitledText('Labelling scheme', getLabelScheme(data)),
-      renderCableTypes(data, catalog),
+      renderSubsection({ title: 'Labelling scheme' }, [
+        html`<p class="paragraph mono">${getLabelScheme(data)}</p>`,
+        renderCableTypes(data, catalog),
+      ]),
       renderTitledText('Heatshrink defaults', heatshrink),
       renderTitledText('Colour conventions', standard?.colourRules),
       renderTitledText('Other standards', standard?.body),

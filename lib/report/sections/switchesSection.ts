@@ -20,12 +20,15 @@ import { flattenBlocks, keepWithNext } from '../blocks';
 import { html } from '../html';
 import type { Html } from '../html';
 import { renderTable } from '../parts/table';
-import { renderHeading, renderNotice, renderProse } from '../parts/text';
+import { renderSubsection, renderNotice, renderParagraphs } from '../parts/text';
 import type { SectionRenderer } from '../section';
 
 /** Enough for 48 ports and their uplinks. */
 const BLOCKS_PER_ROW = 3;
-const PORTS_PER_LIST = 24;
+const MAX_PORTS_PER_LIST = 32;
+
+/** A longer label would overprint its neighbours. The port list has the whole name. */
+const MAX_JACK_LABEL_LENGTH = 4;
 
 const SWITCHES_CSS = `
 .switches-panel { display: flex; align-items: flex-end; justify-content: center; gap: 12px; margin-bottom: 4px; padding: 8px; border: 1px solid #111; border-radius: 6px; }
@@ -33,7 +36,6 @@ const SWITCHES_CSS = `
 .switches-panel svg { width: 100%; fill: #111; text-anchor: middle; }
 .switches-key { display: flex; justify-content: space-between; padding-bottom: 4px; }
 .switches-list { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 20px; padding-bottom: 6px; }
-.switches-label { display: block; padding-top: 8px; }
 `;
 
 /** A row that is too wide at this scale shrinks to fit the page. */
@@ -41,8 +43,9 @@ const MAP_SCALE = 1.3;
 
 function renderJack(cell: PortCell, vlanColours: VlanColours): Html {
   const { port, label, centreX, jack, vlanFontSize } = cell;
+  const shortLabel = [...label].slice(0, MAX_JACK_LABEL_LENGTH);
   return html`<g transform="translate(${centreX} 0)">
-    <text y="${jack.labelY}" font-size="${PORT_LABEL_FONT_SIZE}" fill="#555">${label}</text>
+    <text y="${jack.labelY}" font-size="${PORT_LABEL_FONT_SIZE}" fill="#555">${shortLabel}</text>
     <path
       d="${jack.path}"
       fill="${vlanColours.get(port.vlan) ?? 'none'}"
@@ -62,10 +65,12 @@ function renderBlock({ prefix, width, cells }: PortBlock, vlanColours: VlanColou
 }
 
 function renderPortMap({ ports, vlanColours }: SwitchPlan): Blocks {
-  if (ports.length === 0) return renderProse('No ports are listed.');
+  if (ports.length === 0) return renderParagraphs('No ports are listed.');
   const blocks = layOutPortMap(ports).map((block) => renderBlock(block, vlanColours));
   return [
-    chunk(blocks, BLOCKS_PER_ROW).map((row) => html`<div class="switches-panel keep">${row}</div>`),
+    chunk(blocks, BLOCKS_PER_ROW).map(
+      (row) => html`<div class="switches-panel keep-together">${row}</div>`,
+    ),
     html`<small class="switches-key">
       <span>The number in a port is its VLAN. A bolt marks PoE.</span>
       <span>${describePortTotals(ports)}</span>
@@ -77,8 +82,8 @@ function renderPortTable(ports: readonly Port[]): Blocks {
   return renderTable({
     columns: [
       { title: 'Port', width: 2 },
-      { title: 'VLAN', width: 1.1 },
-      { title: 'PoE', width: 0.9 },
+      { title: 'VLAN', width: 1.3 },
+      { title: 'PoE', width: 1.1 },
       { title: 'Description', width: 4.4 },
     ],
     rows: ports.map(({ port, vlan, poe, desc }) => ({
@@ -92,26 +97,31 @@ function renderPortList(switchName: string, ports: readonly Port[]): Html {
   const halves = chunk(ports, Math.ceil(ports.length / 2)).map(
     (half) => html`<div>${flattenBlocks(renderPortTable(half))}</div>`,
   );
-  return html`<div class="keep">
-    <b class="switches-label">${switchName}, ${describePortNames(listPortNames(ports))}</b>
+  return html`<div class="keep-together">
+    <h4>${switchName}, ${describePortNames(listPortNames(ports))}</h4>
     <div class="switches-list">${halves}</div>
   </div>`;
 }
 
+/** Splits `ports` evenly, so that a few uplinks never get a list, or a page, of their own. */
+function splitPorts(ports: readonly Port[]): Port[][] {
+  const listCount = Math.ceil(ports.length / MAX_PORTS_PER_LIST);
+  return listCount === 0 ? [] : chunk(ports, Math.ceil(ports.length / listCount));
+}
+
 function renderSwitch(plan: SwitchPlan): Blocks {
   const { name, mgmtIp, programmingNotes } = plan.networkSwitch;
-  const notes = renderProse(programmingNotes);
-  return [
-    renderHeading(name, mgmtIp && html`Management address <span class="mono">${mgmtIp}</span>`),
+  const detail = mgmtIp && html`Management address <span class="mono">${mgmtIp}</span>`;
+  return renderSubsection({ title: name, detail }, [
     renderPortMap(plan),
     plan.conflictingSwitch &&
       renderNotice({ message: describeAddressConflict(plan.conflictingSwitch) }),
-    notes.length > 0 && [
-      keepWithNext(html`<b class="switches-label">Programming notes</b>`),
-      notes,
-    ],
-    chunk(plan.ports, PORTS_PER_LIST).map((ports) => renderPortList(name, ports)),
-  ];
+    flattenBlocks([
+      keepWithNext(html`<h4>Programming notes</h4>`),
+      renderParagraphs(programmingNotes),
+    ]),
+    splitPorts(plan.ports).map((ports) => renderPortList(name, ports)),
+  ]);
 }
 
 export const switchesSection: SectionRenderer = {

@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
 import type { Photo } from '@/lib/photos/photo';
-import { getAnswerNote, groupActions, isOpenAction, joinAreaNames } from '@/lib/survey/actions';
+import { getAnswerNote, groupActions, isOpenAction } from '@/lib/survey/actions';
 import type { ActionGroup, AreaAction } from '@/lib/survey/actions';
 import type { Owner } from '@/lib/survey/questions';
 import type { Survey } from '@/lib/survey/survey';
@@ -10,16 +10,16 @@ import type { Blocks } from '../../blocks';
 import { html } from '../../html';
 import { renderTable } from '../../parts/table';
 import type { TableRow } from '../../parts/table';
-import { renderHeading, renderProse } from '../../parts/text';
-import { renderTickBoxes } from '../../parts/tickBoxes';
+import { renderSubsection, renderParagraphs } from '../../parts/text';
+import { renderTickBox } from '../../parts/tickBoxes';
 import { describePhotoNumbers } from './numberedPhotos';
-import { describeAnswer } from './printContext';
+import { describeAnswer, describeAreas } from './printContext';
 import type { PrintContext } from './printContext';
 
 const COLUMNS = [
   { title: 'Action', width: 10 },
   { title: 'Where', width: 6 },
-  { title: 'Closed', width: 1.2 },
+  { title: 'Closed', width: 1.5 },
 ];
 
 function listActionPhotos({ source }: AreaAction): readonly Photo[] {
@@ -53,13 +53,15 @@ function toActionRow(
     .filter(([details]) => details !== '')
     .map(
       ([details, members]) =>
-        html`<div>${actions.length > 1 && `${joinAreaNames(members)}: `}${details}</div>`,
+        html`<div>
+          ${actions.length > 1 && `${describeAreas(context.survey, members)}: `}${details}
+        </div>`,
     );
   return {
     cells: [
       html`<b>${isStop && isOpen && 'Stop work. '}${text}</b>`,
-      joinAreaNames(isOpen ? actions.filter(isOpenAction) : actions),
-      renderTickBoxes([{ label: '', isTicked: !isOpen }]),
+      describeAreas(context.survey, isOpen ? actions.filter(isOpenAction) : actions),
+      renderTickBox(!isOpen),
     ],
     note: notes.length > 0 && notes,
   };
@@ -75,9 +77,9 @@ export function renderActions(context: PrintContext, owners: readonly Owner[]): 
       rows: ownerGroups.map((group) => toActionRow(context, group)),
     };
   });
-  return [
-    renderHeading('Actions'),
+  return renderSubsection(
+    { title: 'Actions' },
     renderTable({ columns: COLUMNS, groups, hasSingleHead: true }) ??
-      renderProse('No actions were raised.'),
-  ];
+      renderParagraphs('No actions were raised.'),
+  );
 }

@@ -17,12 +17,12 @@ import type { Blocks } from '../../blocks';
 import { html } from '../../html';
 import { renderTable } from '../../parts/table';
 import type { TableGroup, TableRow } from '../../parts/table';
-import { renderDetails, renderHeading, renderProse } from '../../parts/text';
+import { renderDetails, renderSubsection, renderParagraphs } from '../../parts/text';
 import { describePhotoNumbers, renderNumberedPhotos } from './numberedPhotos';
 import { describeAnswer } from './printContext';
 import type { PrintContext } from './printContext';
 
-const COLUMNS = [
+export const QUESTION_COLUMNS = [
   { title: '', width: 3 },
   { title: '', width: 2 },
 ];
@@ -46,7 +46,7 @@ function toAnswerRow(context: PrintContext, item: SurveyItem): TableRow {
     cells: [
       question.text,
       [
-        isAnswered(answer) ? html`<b>${answerText}</b>` : html`<i class="quiet">${answerText}</i>`,
+        isAnswered(answer) ? html`<b>${answerText}</b>` : html`<i class="muted">${answerText}</i>`,
         renderDetails(details),
       ],
     ],
@@ -61,7 +61,7 @@ function toSectionGroup(context: PrintContext, area: Area, section: Section): Ta
   const notes = area.sectionNotes.filter((note) => note.section === section);
   return {
     title,
-    detail: html`<span class="quiet">${area.name}</span>`,
+    detail: html`<span class="muted">${area.name}</span>`,
     rows: [
       ...items.map((item) => toAnswerRow(context, item)),
       ...notes.map((note) => ({ cells: [`${title} notes`], note: note.text.trim() })),
@@ -70,14 +70,15 @@ function toSectionGroup(context: PrintContext, area: Area, section: Section): Ta
 }
 
 export function renderArea(context: PrintContext, area: Area): Blocks {
-  if (isBlank(area)) return [renderHeading(area.name), renderProse(`${NOT_CHECKED_TEXT}.`)];
+  const title = area.name;
+  if (isBlank(area)) return renderSubsection({ title }, renderParagraphs(`${NOT_CHECKED_TEXT}.`));
   const progressText = `${describeProgress(countProgress(area.items))} answered`;
-  return [
-    renderHeading(area.name, joinDetails(describeRoomSize(area, context.unit), progressText)),
+  const detail = joinDetails(describeRoomSize(area, context.unit), progressText);
+  return renderSubsection({ title, detail }, [
     renderTable({
-      columns: COLUMNS,
+      columns: QUESTION_COLUMNS,
       groups: SECTIONS.map((section) => toSectionGroup(context, area, section)),
     }),
     renderNumberedPhotos(context, listAreaPhotos(area)),
-  ];
+  ]);
 }

@@ -7,7 +7,7 @@ import { formatLength } from '@/lib/units/length';
 import type { Blocks } from '../../blocks';
 import { html } from '../../html';
 import { renderTable } from '../../parts/table';
-import { renderDetails, renderHeading } from '../../parts/text';
+import { renderDetails, renderSubsection } from '../../parts/text';
 import { describeAnswer } from './printContext';
 import type { PrintContext } from './printContext';
 
@@ -21,8 +21,8 @@ const ANSWER_COLUMNS = [
 
 export function renderRoomComparison({ survey: { rooms }, unit }: PrintContext): Blocks {
   if (rooms.length < 2) return null;
-  return [
-    renderHeading('Rooms compared'),
+  return renderSubsection(
+    { title: 'Rooms compared' },
     renderTable({
       columns: [{ title: 'Room', width: 4 }, { title: 'Size', width: 5 }, ...ANSWER_COLUMNS],
       rows: rooms.map((room) => ({
@@ -35,13 +35,12 @@ export function renderRoomComparison({ survey: { rooms }, unit }: PrintContext):
         ],
       })),
     }),
-  ];
+  );
 }
 
 export function renderMeasuredRoutes({ measuredRoutes, rooms, project }: ProjectData): Blocks {
-  if (measuredRoutes.length === 0) return null;
-  return [
-    renderHeading('Measured routes'),
+  return renderSubsection(
+    { title: 'Measured routes' },
     renderTable({
       columns: [
         { title: 'Route', width: 3 },
@@ -56,5 +55,5 @@ export function renderMeasuredRoutes({ measuredRoutes, rooms, project }: Project
         ],
       })),
     }),
-  ];
+  );
 }

@@ -5,21 +5,20 @@ import { isOpenSafetyQuestion } from '@/lib/survey/gaps';
 import type { Owner } from '@/lib/survey/questions';
 import type { Survey } from '@/lib/survey/survey';
 import { COPIED_TEXT, MODE_LABELS, NOT_CHECKED_TEXT, OWNER_LABELS } from '@/lib/survey/wording';
-import { flattenBlocks } from '../../blocks';
 import type { Blocks } from '../../blocks';
 import { html } from '../../html';
 import { renderTable } from '../../parts/table';
 import type { TableRow } from '../../parts/table';
-import { renderFigures, renderHeading, renderNotice } from '../../parts/text';
-import { describeAnswer } from './printContext';
+import { renderStatistics, renderSubsection, renderNotice } from '../../parts/text';
+import { QUESTION_COLUMNS } from './areaAnswers';
+import { describeAnswer, describeAreas } from './printContext';
 import type { PrintContext } from './printContext';
 
-const MODE_TEXTS = { quick: 'It covers the core questions.', full: '' };
-
 function renderScope({ settings: { mode } }: Survey, owner: Owner | undefined): Blocks {
-  return html`<p class="prose">
-    <b>${MODE_LABELS[mode]} survey.</b> ${MODE_TEXTS[mode]} This is a visual survey only: it does
-    not certify the structure, the wiring or the absence of asbestos.
+  return html`<p class="paragraph">
+    <b>${MODE_LABELS[mode]} survey.</b> ${mode === 'quick' && 'It covers the core questions.'} This
+    is a visual survey only: it does not certify the structure, the wiring or the absence of
+    asbestos.
     ${owner && html`<b>This copy is limited to the actions for: ${OWNER_LABELS[owner]}.</b>`}
   </p>`;
 }
@@ -56,7 +55,7 @@ function listSafetyRows({ survey, unit }: PrintContext): TableRow[] {
       const entriesByAnswer = groupBy(questionEntries, ({ item }) => describeAnswer(item, unit));
       const lines = Object.entries(entriesByAnswer).map(
         ([answerText, answerEntries]) =>
-          html`<div><b>${answerText}:</b> ${joinAreaNames(answerEntries)}</div>`,
+          html`<div><b>${answerText}:</b> ${describeAreas(survey, answerEntries)}</div>`,
       );
       return { cells: [html`<b>Safety:</b> ${questionText}`, lines] };
     },
@@ -87,22 +86,19 @@ export function renderSummary(context: PrintContext, owner?: Owner): Blocks {
   const openGroups = groupOpenActions(survey.actions);
   return [
     renderScope(survey, owner),
-    renderFigures([
+    renderStatistics([
       { value: survey.rooms.length, label: 'Rooms' },
       { value: `${survey.answeredCount}/${survey.questionCount}`, label: 'Answered' },
       { value: openGroups.length, label: 'Open actions' },
       { value: openGroups.filter((group) => group.isStop).length, label: 'Stop-work items' },
     ]),
     renderStopWork(survey),
-    flattenBlocks([
-      renderHeading(NOT_CHECKED_TEXT),
+    renderSubsection(
+      { title: NOT_CHECKED_TEXT },
       renderTable({
-        columns: [
-          { title: '', width: 3 },
-          { title: '', width: 2 },
-        ],
+        columns: QUESTION_COLUMNS,
         rows: [...listSafetyRows(context), ...listCoverageRows(survey)],
       }),
-    ]),
+    ),
   ];
 }

@@ -1,0 +1,3 @@
+import { defineEveryFieldTests } from '../support/everyField/defineTests';
+
+defineEveryFieldTests('webkit');
