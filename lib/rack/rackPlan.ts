@@ -16,7 +16,7 @@ import type { RackRoom, RackWarning } from './rackWarnings';
 export const RACK_PLAN_TABLES = ['gear', 'rackSettings', 'rooms', 'surveyAnswers'] as const;
 
 /** The surveyed supply's rating, where it differs from the rating that the plan uses. */
-export interface RatingOffer {
+interface RatingOffer {
   /** Milliamps. */
   rating: number;
   /** The plan assumes more current than the supply gives. */
