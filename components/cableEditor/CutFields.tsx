@@ -36,6 +36,7 @@ function SurveyLengths({ form }: { form: CableForm }): ReactElement {
           patchValues({
             lengthEach: formatLengthInput(suggestion.length, context.unit),
             estimated: suggestion.estimated,
+            toRoomId: suggestion.roomId ?? toRoomId,
           })
         }
       />

@@ -1,9 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { FormScrollRefContext } from '@/components/forms/FormBody';
 import { FormTextField } from '@/components/forms/FormFields';
 import { FormRoomField } from '@/components/rooms/RoomField';
 import { Card } from '@/components/ui/Card';
@@ -78,6 +79,15 @@ function Switches({ form }: { form: CableForm }): ReactElement {
 export function OptionalFields({ form }: { form: CableForm }): ReactElement {
   const { control } = form;
   const [isExpanded, setIsExpanded] = useState(false);
+  const scrollRef = use(FormScrollRefContext);
+
+  useEffect(() => {
+    if (!isExpanded) return;
+    // The scroll view learns its new content size in the next frame.
+    const frame = requestAnimationFrame(() => scrollRef?.current?.scrollToEnd());
+    return () => cancelAnimationFrame(frame);
+  }, [isExpanded, scrollRef]);
+
   return (
     <Card gap="xs" style={styles.card}>
       <Touchable

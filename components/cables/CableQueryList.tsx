@@ -29,8 +29,6 @@ interface CableQueryListProps<Group extends CableGroup> {
 
 const LIST_PROPS = {
   getItemType: (item: object) => ('cables' in item ? 'group' : 'cable'),
-  // Each row holds two drawings, so fewer than the default are kept ready off screen.
-  drawDistance: 160,
 };
 
 /** Puts each group before its own cables. */

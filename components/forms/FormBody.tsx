@@ -1,10 +1,16 @@
 import History from 'lucide-react-native/icons/history';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { ErrorRefContext } from '@/components/ui/FieldMessage';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/screen/ScrollScreen';
 import type { FormController } from '@/hooks/forms/useRecordForm';
 import { useScrollToFirstError } from '@/hooks/forms/useScrollToFirstError';
+
+/** Lets a field scroll its form, to show what it has just expanded. */
+export const FormScrollRefContext =
+  createContext<RefObject<KeyboardAwareScrollViewRef | null> | null>(null);
 
 export interface FormBodyProps {
   form: FormController;
@@ -28,7 +34,9 @@ export function FormBody({ form, children }: FormBodyProps): ReactElement {
           ]}
         />
       ) : null}
-      <ErrorRefContext value={registerErrorView}>{children}</ErrorRefContext>
+      <FormScrollRefContext value={scrollRef}>
+        <ErrorRefContext value={registerErrorView}>{children}</ErrorRefContext>
+      </FormScrollRefContext>
     </ScrollBody>
   );
 }

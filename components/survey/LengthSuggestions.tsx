@@ -16,8 +16,8 @@ import { ESTIMATE_TITLE, EstimatePanel } from './routes/EstimatePanel';
 const MAX_ROUTE_CHIP_COUNT = 3;
 
 interface LengthSuggestionsProps extends RoomPair {
-  /** `length` is in micrometres. */
-  onPick(suggestion: { length: number; estimated: boolean }): void;
+  /** `length` is in micrometres. `roomId` is the room chosen for a cable that named none. */
+  onPick(suggestion: { length: number; estimated: boolean; roomId?: string }): void;
 }
 
 /** The lengths that the survey offers for a cable. Routes between its own rooms come first. */
@@ -85,7 +85,9 @@ export function LengthSuggestions({
             <EstimatePanel
               basis={openBasis}
               unit={unit}
-              onPick={(length) => close(() => onPick({ length, estimated: true }))}
+              onPick={(length) =>
+                close(() => onPick({ length, estimated: true, roomId: openBasis.chosenRoomId }))
+              }
               onClose={close}
             />
           )}

@@ -241,6 +241,15 @@ test('an estimate from the hall’s size gives a cable of 26 m, marked as estima
   await expect(findScreen(page)).toContainText('Estimated: measure first');
 });
 
+test('the room of an estimate becomes the To of a cable that had no room', async ({ page }) => {
+  await openHallEstimate(page);
+
+  await pressButton(page, 'Use 26 m');
+  await pressButton(page, /^From, to and note/);
+
+  await expect(page.getByRole('button', { name: 'To Hall', exact: true })).toBeInViewport();
+});
+
 test('a measured route is offered as a cable length', async ({ page }) => {
   await openEmptySurvey(page);
   await pressSurveyMenuItem(page, 'Measured routes');

@@ -22,6 +22,8 @@ export interface EstimateBasis {
   /** The rooms that the cable crosses. With no `route`, both ends are in the only one. */
   rooms: readonly EstimateRoom[];
   route: Pick<MeasuredRoute, 'name' | 'length'> | null;
+  /** Set when the cable names no room, so that choosing this basis also chooses one. */
+  chosenRoomId?: string;
 }
 
 const ROUTE_LEVELS: Record<string, RoomGeometry['routeLevel']> = {
@@ -100,7 +102,10 @@ function findEstimateBasis(tables: EstimateTables, pair: RoomPair): EstimateBasi
 export function listEstimateBases(tables: EstimateTables, pair: RoomPair): EstimateBasis[] {
   if (listRoomIds(pair).length > 0) return compact([findEstimateBasis(tables, pair)]);
   const surveyedRooms = tables.rooms.filter((room) => room.surveyed);
-  return compact(surveyedRooms.map((room) => createBasis(tables, [room], null)));
+  return surveyedRooms.flatMap((room) => {
+    const basis = createBasis(tables, [room], null);
+    return basis ? { ...basis, chosenRoomId: room.id } : [];
+  });
 }
 
 /** Starts from the commonest run: a floor rack to the ceiling at mid-room. */

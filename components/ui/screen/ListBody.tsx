@@ -33,6 +33,9 @@ const getItemKey = (item: { id: string }): string => item.id;
 // The default keeps the old first row in place, which hides a row added or restored above it.
 const SCROLL_ANCHORING = { disabled: true };
 
+// Most rows hold a drawing, so fewer than the default are kept ready off screen.
+const DRAW_DISTANCE = 160;
+
 function NoMatches({ query, onChangeQuery }: SearchBarProps): ReactElement {
   return (
     <EmptyState
@@ -92,6 +95,7 @@ export function ListBody<Item extends { id: string }>({
         contentContainerStyle={hasControls ? { ...padding, paddingTop: 0 } : padding}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
+        drawDistance={DRAW_DISTANCE}
         tabIndex={0}
         {...listProps}
       />
