@@ -9,7 +9,11 @@ interface ConnectorSpelling {
   gender: Gender | null;
 }
 
-const GENDER_WORDS: Record<Gender, string[]> = { m: ['male', 'm'], f: ['female', 'f'], none: [] };
+export const GENDER_WORDS: Record<Gender, string[]> = {
+  m: ['male', 'm'],
+  f: ['female', 'f'],
+  none: [],
+};
 const NEMA_GENDER_LETTERS: Record<Gender, string[]> = { m: ['p'], f: ['r'], none: [] };
 
 /** A number with its point or slash ("3.81", "1/4"), or a run of letters. */
@@ -21,6 +25,8 @@ export function normalizeName(text: string): string {
   return foldText(text.normalize('NFKC'))
     .replaceAll('⁄', '/')
     .replaceAll('×', 'x')
+    .replaceAll('♀', ' female ')
+    .replaceAll('♂', ' male ')
     .replace(/ω|ohms/g, 'ohm')
     .replace(/(\d),(\d)/g, '$1.$2')
     .replace(/(\d) ?(?:inch|in)\b/g, '$1 ');

@@ -25,5 +25,7 @@ export const FIELD_LABELS = {
 
 export type ScheduleField = keyof typeof FIELD_LABELS;
 
+export const MAIN_FIELDS: ScheduleField[] = ['cable', 'quantity', 'length', 'endA', 'endB'];
+
 /** The text of one row by field. A field with no column is empty. */
 export type GetCellText = (field: ScheduleField) => string;

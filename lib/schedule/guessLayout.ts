@@ -4,7 +4,7 @@ import { toNameKey } from '@/lib/text/search';
 import { hasOwnUnit } from './cells/lengthCell';
 import { findCableType, matchCables, matchConnectors } from './entryNames';
 import type { ScheduleField } from './fields';
-import { findHeader, matchHeadings } from './headings';
+import { findHeader, matchHeadings, rankHeading } from './headings';
 import { listColumns, splitRecords } from './layout';
 import type { ScheduleColumn, ScheduleLayout } from './layout';
 import type { ScheduleTable } from './table';
@@ -65,8 +65,10 @@ export function guessLayout(
   const guesses = header
     ? guessFromHeadings(header.cells, columns, catalog)
     : guessFromContent(columns, catalog);
-  const fields = guesses.map((field, index) =>
-    field === 'note' || guesses.indexOf(field) === index ? field : null,
-  );
+  const fields = guesses.map((field, index) => {
+    if (field === null || field === 'note') return field;
+    const candidates = columns.filter((column) => guesses[column.index] === field);
+    return maxBy(candidates, ({ name }) => rankHeading(name))?.index === index ? field : null;
+  });
   return { headerIndex, fields };
 }

@@ -11,14 +11,16 @@ export const HEADER_SEARCH_DEPTH = 50;
 
 const MIN_HEADER_FIELD_COUNT = 2;
 const MAX_HEADING_LENGTH = 60;
+const CAMEL_CASE_WORD_END = /[a-z](?=[A-Z])|[A-Z](?=[A-Z][a-z])/g;
 const LENGTH_UNITS = Object.keys(MICROMETRES_PER_UNIT) as LengthUnit[];
 
 // Each pattern is matched against a heading's words, joined without spaces.
 const SINGLE_FIELD_PATTERNS: [ScheduleField, RegExp][] = [
   ['label', /^(cable|wire|run)?(label|id|no|nr|num|number|#|ref|reference|tag|name)$/],
   ['cable', /^(cable|wire|kabel|(cable|wire|kabel)?(type?|spec|model|part(no|number|#)?))$/],
-  ['quantity', /^(qty|quantity|count|pcs|pieces|nooff|amount|anzahl|menge)$/],
-  ['length', /^(cable|cut|run)?(length|len|distance|lange|longueur)(each)?$/],
+  ['quantity', /^((cable)?(qty|quantity|count)(pcs|ea)?|pcs|pieces|nooff|amount|anzahl|menge)$/],
+  ['quantity', /^(no|number|#)of(cables|runs)$/],
+  ['length', /^(cable|cut|run|unit)?(length|len|distance|lange|longueur)(each|ea|percable)?$/],
   ['unit', /^((length)?units?|uom)$/],
   ['jacket', /^(jacket|(jacket|cable)?colou?r)$/],
   ['collar', /^(collar|boot|ring)(colou?r)?$/],
@@ -34,9 +36,13 @@ const SINGLE_FIELD_PATTERNS: [ScheduleField, RegExp][] = [
 const PAIRED_FIELD_PATTERNS: [[ScheduleField, ScheduleField], RegExp][] = [
   [['endA', 'endB'], /^(end|side|(end|side)?(connector|conn|termination|plug|stecker)(type)?)$/],
   [['heatshrinkA', 'heatshrinkB'], /^(end)?(heatshrink|shrink|hs)$/],
-  [['genderA', 'genderB'], /^(end|connector)?(gender|sex)$/],
-  [['from', 'to'], /^(room|location|place|area)$/],
+  [['genderA', 'genderB'], /^(end|connector)?(gender|sex|mf)$/],
+  [['from', 'to'], /^(room|location|loc|place|area)$/],
 ];
+
+const SPECIFIC_SUBJECT = /^(cut|unit)len|len(gth)?(each|ea|percable)$|conn/;
+/** The subject of a heading that is only a unit is empty. */
+const VAGUE_SUBJECT = /^(distance|count|amount|no|nr|num|number|#|ref|reference|name)?$/;
 
 const DIRECTION_WORDS = [
   ['from', 'source', 'src', 'origin', 'von'],
@@ -56,7 +62,7 @@ interface HeadingMatch {
 
 function listWords(heading: string): string[] {
   if (heading.length > MAX_HEADING_LENGTH) return [];
-  const text = foldText(heading.normalize('NFKC').replace(/([a-z])([A-Z])/g, '$1 $2'));
+  const text = foldText(heading.normalize('NFKC').replace(CAMEL_CASE_WORD_END, '$& '));
   // The "in" of "Length in metres" is not a unit.
   return text.replace(/[ _(]in[ _](?=[a-z])/, ' ').match(/\p{L}+|\d+|#/gu) ?? [];
 }
@@ -83,10 +89,22 @@ function matchPairedHeading(words: readonly string[]): HeadingMatch {
   return sideField ? { fields: [sideField], sideIndex } : { fields };
 }
 
-function matchHeading(heading: string): HeadingMatch {
+function getSubject(words: readonly string[]): string {
+  return words.filter((word) => !parseUnitWord(word)).join('');
+}
+
+/** Ranks the headings of one field: "Length each" over "Length", and that over "Distance". */
+export function rankHeading(heading: string): number {
+  const subject = getSubject(listWords(heading));
+  return Number(SPECIFIC_SUBJECT.test(subject)) - Number(VAGUE_SUBJECT.test(subject));
+}
+
+export function matchHeading(heading: string): HeadingMatch {
   const words = listWords(heading);
-  const subject = words.filter((word) => !parseUnitWord(word)).join('');
-  if (words.length > 0 && subject === '') return { fields: ['length'] };
+  // "In" alone heads a column of input ports, not of inches.
+  if (words.length === 0 || words.join('') === 'in') return { fields: [] };
+  const subject = getSubject(words);
+  if (subject === '') return { fields: ['length'] };
   const field = SINGLE_FIELD_PATTERNS.find(([, pattern]) => pattern.test(subject))?.[0];
   return field ? { fields: [field] } : matchPairedHeading(words);
 }
@@ -106,13 +124,21 @@ export function matchHeadings(headings: readonly string[]): (ScheduleField | nul
   });
 }
 
+export function isHeading(text: string): boolean {
+  return matchHeading(text).fields.length > 0;
+}
+
+export function listNamedFields(headings: readonly string[]): ScheduleField[] {
+  return uniq(compact(matchHeadings(headings)));
+}
+
 /** Finds the record that names the most fields. */
 export function findHeader(
   records: readonly ScheduleRecord[],
 ): { index: number; fieldCount: number } | undefined {
   const candidates = records
     .slice(0, HEADER_SEARCH_DEPTH)
-    .map(({ cells }, index) => ({ index, fieldCount: uniq(compact(matchHeadings(cells))).length }))
+    .map(({ cells }, index) => ({ index, fieldCount: listNamedFields(cells).length }))
     .filter(({ fieldCount }) => fieldCount >= MIN_HEADER_FIELD_COUNT);
   return maxBy(candidates, ({ fieldCount }) => fieldCount);
 }

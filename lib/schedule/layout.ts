@@ -1,6 +1,8 @@
 import { range, uniq } from 'es-toolkit';
 import { readCellText } from './cellText';
+import { MAIN_FIELDS } from './fields';
 import type { ScheduleField } from './fields';
+import { matchHeading } from './headings';
 import type { ScheduleRecord, ScheduleTable } from './table';
 
 /** Where a table's headings are, and what each of its columns holds. */
@@ -21,8 +23,14 @@ export interface ScheduleColumn {
   samples: string[];
 }
 
+export interface ColumnConflict {
+  field: ScheduleField;
+  usedName: string;
+  unusedName: string;
+}
+
 const SAMPLE_CELL_COUNT = 20;
-const MAIN_FIELDS: ScheduleField[] = ['cable', 'quantity', 'length', 'endA', 'endB'];
+const NUMERIC_FIELDS: ScheduleField[] = ['length', 'quantity'];
 
 export function splitRecords(
   { records }: ScheduleTable,
@@ -82,12 +90,25 @@ export function listUnusedColumns(
   return columns.filter(({ index, samples }) => !fields[index] && samples.length > 0);
 }
 
-/** True without headings, or when an unused column might hold a main field that is missing. */
+/** Lists the length and the quantity where the heading of an unused column names them too. */
+export function listColumnConflicts(
+  columns: readonly ScheduleColumn[],
+  layout: ScheduleLayout,
+): ColumnConflict[] {
+  const unusedColumns = listUnusedColumns(columns, layout);
+  return NUMERIC_FIELDS.flatMap((field) => {
+    const used = columns[layout.fields.indexOf(field)];
+    const unused = unusedColumns.find(({ name }) => matchHeading(name).fields.includes(field));
+    return used && unused ? [{ field, usedName: used.name, unusedName: unused.name }] : [];
+  });
+}
+
+/** True without headings, with a conflict, or when an unused column might hold a missing field. */
 export function isLayoutUncertain(
   columns: readonly ScheduleColumn[],
   layout: ScheduleLayout,
 ): boolean {
-  if (layout.headerIndex === null) return true;
+  if (layout.headerIndex === null || listColumnConflicts(columns, layout).length > 0) return true;
   const lacksMainField = MAIN_FIELDS.some((field) => !layout.fields.includes(field));
   return lacksMainField && listUnusedColumns(columns, layout).length > 0;
 }

@@ -1,10 +1,13 @@
-import { countBy, isEqual, maxBy } from 'es-toolkit';
+import { countBy, maxBy } from 'es-toolkit';
 import type { GetCellText, ScheduleField } from './fields';
+import { findNamedUnit } from './headings';
 import { splitRecords } from './layout';
 import type { ScheduleLayout } from './layout';
 import type { ScheduleRecord, ScheduleTable } from './table';
 
 const TOTAL_TEXT = /^(?:totals?|sum|summe|gesamt)\b|\b(?:sub)?totals?:?$|^sub-?total\b/i;
+/** Marks a total even in a row that names a cable or a place, as "Total Cat6" does. */
+const TOTAL_WORD = /(?:^|\s)(?:sub-?)?totals?(?:[\s:]|$)/i;
 const DESCRIBING_FIELDS: ScheduleField[] = ['cable', 'endA', 'endB', 'from', 'to'];
 
 function findUsualCellCount(rows: readonly ScheduleRecord[]): number {
@@ -23,8 +26,6 @@ export function createNonCableDetector(
   const columnCount = header?.cellCount ?? usualCellCount;
 
   return ({ cells, cellCount }, getText) => {
-    if (isEqual(cells, header?.cells)) return 'It repeats the headings.';
-
     const isDescribed = describingFields
       .map(getText)
       .some((text) => text && !TOTAL_TEXT.test(text));
@@ -32,10 +33,17 @@ export function createNonCableDetector(
     const hasLength = getText('length') !== '';
     const isNamedTotal = !isDescribed && cells.some((cell) => TOTAL_TEXT.test(cell));
     const isUnnamedTotal = lacksDescription && hasLength && getText('label') === '';
-    if (isNamedTotal || isUnnamedTotal) return 'A total, not a cable.';
+    const hasEnd = getText('endA') !== '' || getText('endB') !== '';
+    const isGroupTotal = !hasEnd && TOTAL_WORD.test(cells.find(Boolean) ?? '');
+    if (isNamedTotal || isUnnamedTotal || isGroupTotal) return 'A total, not a cable.';
 
     const isSingleCell = fields.length > 1 && cells.filter(Boolean).length === 1;
     if (isSingleCell || (lacksDescription && !hasLength)) return 'Empty: it describes no cable.';
+
+    // A bill of materials gives 250 ft of cable as the quantity 250 with the unit "ft".
+    if (!fields.includes('length') && getText('quantity') && findNamedUnit(getText('unit'))) {
+      return 'Its quantity is a length. Under Columns, set that column to Length.';
+    }
 
     // An unquoted separator, as in 7,5, moves every later cell into the wrong column.
     const isShifted =

@@ -3,6 +3,7 @@ import type { parse as parseCsv } from 'papaparse';
 import { UserFacingError } from '@/lib/errors';
 import { formatNumber } from '@/lib/units/number';
 import { findHeader, HEADER_SEARCH_DEPTH } from './headings';
+import { mergeHeaderRows } from './mergeHeaderRows';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from './table';
 import type { ScheduleRecord, ScheduleTable } from './table';
 
@@ -71,12 +72,13 @@ function findRefusal({ records, malformedLine }: ParsedTable): string | null {
 
 export async function parseTable(text: string): Promise<ScheduleTable> {
   const { parse } = (await import('papaparse')).default;
-  // One file can mix line ends, and the parser accepts only one kind.
-  const normalizedText = text.replace(/\r\n?/g, '\n');
+  // The parser accepts only one kind of line end, and no space after the file's last quote.
+  const normalizedText = text.replace(/\r\n?/g, '\n').trimEnd();
   const delimiter = detectDelimiter(parse, normalizedText);
   const maxRecordCount = HEADER_SEARCH_DEPTH + MAX_ROW_COUNT + 1;
   const table = parseRecords(parse, normalizedText, delimiter, maxRecordCount);
-  const refusal = findRefusal(table);
+  const records = mergeHeaderRows(table.records);
+  const refusal = findRefusal({ ...table, records });
   if (refusal) throw new UserFacingError(refusal);
-  return { records: table.records, delimiter };
+  return { records, delimiter };
 }

@@ -5,9 +5,9 @@ import type { Flags } from './cells/flagCells';
 import { acceptCell } from './cells/reading';
 import type { CellReading, CellResult } from './cells/reading';
 import type { GetCellText } from './fields';
-import { splitRecords } from './layout';
 import type { ScheduleLayout } from './layout';
 import { createNonCableDetector } from './nonCableRows';
+import { findOtherHeaderRows } from './otherHeaders';
 import { collectQuestions } from './questions';
 import type { CellQuestion, Question, RowIdentity } from './questions';
 import { createCellReader, createTextAccessor } from './rowCells';
@@ -39,6 +39,7 @@ export function readSchedule(
 ): Schedule {
   const accessText = createTextAccessor(table, layout);
   const detectNonCable = createNonCableDetector(table, layout);
+  const otherHeaderReasons = findOtherHeaderRows(table, layout.headerIndex);
   const readCells = createCellReader(table, layout, context);
   const hasBoughtColumn = layout.fields.includes('bought');
   const resolveUnasked = memoize((reading: CellReading<unknown>) =>
@@ -49,7 +50,7 @@ export function readSchedule(
     record: ScheduleRecord,
     getText: GetCellText,
   ): CellResult<Pick<ScheduleRow, 'flags' | 'readings' | 'questions'>> {
-    const nonCableReason = detectNonCable(record, getText);
+    const nonCableReason = otherHeaderReasons.get(record.line) ?? detectNonCable(record, getText);
     if (nonCableReason) return { ok: false, message: nonCableReason };
     const readings = readCells(getText);
     const cellReadings: CellReading<unknown>[] = Object.values(readings);
@@ -65,8 +66,11 @@ export function readSchedule(
 
   const rows: ScheduleRow[] = [];
   const skippedRows: SkippedRow[] = [];
-  for (const record of splitRecords(table, layout.headerIndex).rows) {
+  const firstRowIndex = (layout.headerIndex ?? -1) + 1;
+  for (const [index, record] of table.records.entries()) {
     const { line, cells } = record;
+    // Above the header, a title is ignored but another table is reported.
+    if (index < firstRowIndex && !otherHeaderReasons.has(line)) continue;
     const getText = accessText(record);
     const name = getText('label') || (cells.find(Boolean) ?? '');
     const result = readRow(record, getText);

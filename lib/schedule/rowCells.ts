@@ -7,7 +7,7 @@ import { readCableCell } from './cells/cableCell';
 import { readEndCell } from './cells/endCell';
 import { readHeatshrinkCell } from './cells/heatshrinkCell';
 import { readLengthCell } from './cells/lengthCell';
-import { readQuantityCell } from './cells/quantityCell';
+import { isCountWord, readQuantityCell } from './cells/quantityCell';
 import type { CellReading } from './cells/reading';
 import { readCellText } from './cellText';
 import type { GetCellText } from './fields';
@@ -74,10 +74,12 @@ export function createCellReader(
   const readQuantity = memoize((text: string) => readQuantityCell(text, numberStyle));
   const readCable = memoize((text: string) => readCableCell(text, catalog));
   const readHeatshrink = memoize(readHeatshrinkCell);
-  const getLengthReader = memoize((unitText: string) => {
+  const getLengthReader = memoize((unitCell: string) => {
+    // "ea" is the unit of the quantity, and says nothing about the length.
+    const unitText = isCountWord(unitCell) ? '' : unitCell;
     const statedUnit = unitText === '' ? headingUnit : findNamedUnit(unitText);
     return memoize((text: string) =>
-      readLengthCell(text, { statedUnit, projectUnit, numberStyle }),
+      readLengthCell(text, { statedUnit, unitText, projectUnit, numberStyle }),
     );
   });
   const getEndReaders = memoize((genderText: string) => ({

@@ -1,6 +1,7 @@
 import { formatCount } from '@/lib/text/phrases';
 import { formatNumber } from '@/lib/units/number';
 import { FIELD_LABELS } from './fields';
+import type { ColumnConflict } from './layout';
 import type { CellQuestion, Question, QuestionKind } from './questions';
 
 const MAX_SHOWN_LENGTH = 60;
@@ -19,6 +20,10 @@ export function formatShortList(names: readonly string[]): string {
   const text = names.slice(0, MAX_LISTED_COUNT).map(truncateText).join(', ');
   const remainingCount = names.length - MAX_LISTED_COUNT;
   return remainingCount > 0 ? `${text} and ${formatNumber(remainingCount)} more` : text;
+}
+
+export function describeColumnConflict({ field, usedName, unusedName }: ColumnConflict): string {
+  return `Two columns could give the ${field}. Only ${quoteText(usedName)} is read, not ${quoteText(unusedName)}.`;
 }
 
 export function describeListedLabels(labelCount: number): string {

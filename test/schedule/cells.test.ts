@@ -43,6 +43,8 @@ describe('ends', () => {
     ['2 x phono M', '2 × RCA male'],
     ['Female XLR chassis', 'XLR 3 female panel'],
     ['MXLR', 'XLR 3 male'],
+    ['XLR ♀', 'XLR 3 female'],
+    ['RJ45 ♀', 'RJ45 keystone'],
     ['NL4FX', 'speakON NL4'],
     ['1 FERRULE 16AWG', '1 ferrule, 16 AWG'],
     [
@@ -64,6 +66,16 @@ describe('ends', () => {
   test('a gender column completes the name', async () => {
     const { endA } = await planDesign({ 'End A': 'XLR panel', 'Gender A': 'F' });
     expect(endA).toEqual(createEnd('xlr-3-panel', 'f'));
+  });
+
+  test('a gender column that repeats the gender of the name needs no question', async () => {
+    const { endA } = await planDesign({ 'End A': 'XLR-F', 'Gender A': 'Female' });
+    expect(endA).toEqual(createEnd('xlr-3', 'f'));
+  });
+
+  test('a gender column that contradicts the name is asked about', async () => {
+    const { questions } = await planRow({ 'End A': 'XLR-F', 'Gender A': 'M' });
+    expect(questions).toEqual([['end', 'XLR-F M']]);
   });
 
   test('one name can be answered differently for each end', async () => {

@@ -28,7 +28,23 @@ describe('units', () => {
 
   test('an unknown unit in a row does not fall back to that of the heading', async () => {
     const text = 'Cable,Length (m),Unit,End A,End B\nCat6,50,Fuß,RJ45,RJ45';
-    expect((await planText(text)).questions).toEqual([['unit', '50']]);
+    expect((await planText(text)).questions).toEqual([['unit', '50 Fuß']]);
+  });
+
+  test('the answer for bare numbers does not apply to a row with an unknown unit', async () => {
+    const text = 'Cable,Length,Unit,End A,End B\nCat6,10,,RJ45,RJ45\nCat6,20,yd,RJ45,RJ45';
+    const plan = await planText(text, { answers: { 10: { unit: 'ft' } } });
+    expect(listLengths(plan)).toEqual([convertFeet(10)]);
+  });
+
+  test('the unit "ea" leaves the length in the unit of its heading', async () => {
+    const text = 'Cable,Qty,Unit,Length (m),End A,End B\nCat6,4,ea,25,RJ45,RJ45';
+    expect(listLengths(await planText(text))).toEqual([25_000_000]);
+  });
+
+  test('a quantity of 250 ft is not 250 cables', async () => {
+    const [{ reason }] = (await planText('Cable,Qty,UOM\n9451,250,ft')).skippedRows;
+    expect(reason).toContain('Its quantity is a length');
   });
 
   test('a 400 m cable imports into a project in feet', async () => {
@@ -99,6 +115,9 @@ test.each(['1 500', '1\u202F500', "1'500"])('the digit groups of "%s" are joined
   expect(listLengths(await planLengths('Length (mm)', [text]))).toEqual([1_500_000]);
 });
 
-test.each(['4', '4.0', '4,00', '4x', 'x4', '4 pcs'])('the quantity "%s" is 4', async (text) => {
-  expect((await planRow({ Qty: text })).designs).toMatchObject([{ quantity: 4 }]);
-});
+test.each(['4', '4.0', '4,00', '4x', 'x4', '4 pcs', '4 No.', '4 Stk'])(
+  'the quantity "%s" is 4',
+  async (text) => {
+    expect((await planRow({ Qty: text })).designs).toMatchObject([{ quantity: 4 }]);
+  },
+);

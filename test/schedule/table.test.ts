@@ -42,6 +42,11 @@ describe('parsing', () => {
     await expect(parseTable(text)).rejects.toThrow(expectedMessage);
   });
 
+  test('a space after the last quoted cell is accepted', async () => {
+    const { designs } = await planText(`${HEADER},Note\n${ROW},"Via riser" `);
+    expect(designs).toMatchObject([{ note: 'Via riser' }]);
+  });
+
   test('any text is either refused with a message, or has every row accounted for', async () => {
     const unit = constantFrom(...',;\t"\n\r 1.…=', 'Cat6', 'XLR', 'Total', 'ft', `\n${ROW}`);
     await assert(
@@ -63,6 +68,14 @@ describe('columns', () => {
     ['Connector|Destination|Connector|Source', 'endB to endA from'],
     ['From|To|Connector|Gender|Connector|Gender', 'from to endA genderA endB genderB'],
     ['ID|Total length|Length each|Price', 'label - length -'],
+    ['ID|Length (ft)|Length each (ft)', 'label - length'],
+    ['ID|Metres|Unit length (m)', 'label - length'],
+    ['ID|Distance|Slack|Cut length', 'label - - length'],
+    ['ID|Cable|Out|In', 'label cable - -'],
+    ['No.|Cable ID|Count|Qty', '- label - quantity'],
+    ['End A|Connector A|End B|Connector B', '- endA - endB'],
+    ['CableNo|SRCLoc|SRCConn|DestLoc|DestConn', 'label from endA to endB'],
+    ['No. of runs|Connector|M/F|Connector|M/F', 'quantity endA genderA endB genderB'],
     ['Ref|Metres|Colour|Notes|Comments', 'label length jacket note note'],
   ])('the headings %s are %s', async (header, expectedFields) => {
     const { layout } = await planText(`${header}\nA1`);
@@ -101,8 +114,11 @@ describe('columns', () => {
 
 test.each([
   [HEADER, 'repeats the headings'],
+  [HEADER.toUpperCase(), 'repeats the headings'],
   ['Stage boxes,,,,,', 'Empty'],
   [',Subtotal,4,40,,', 'A total'],
+  ['Grand total (ft),,4,40,,', 'A total'],
+  ['Total Cat6,Cat6,4,40,,', 'A total'],
   [',,4,40,,', 'A total'],
   ['A2,Cat6,1,7,5,RJ45,RJ45', 'more cells'],
 ])('the row "%s" is left out: %s', async (row, expectedReason) => {

@@ -1,14 +1,16 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { toOptions } from '@/components/ui/option';
 import type { Option } from '@/components/ui/option';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SelectSheet } from '@/components/ui/SelectField';
 import { FIELD_LABELS } from '@/lib/schedule/fields';
 import type { ScheduleField } from '@/lib/schedule/fields';
-import { assignField } from '@/lib/schedule/layout';
+import { assignField, listColumnConflicts } from '@/lib/schedule/layout';
 import type { ScheduleColumn } from '@/lib/schedule/layout';
+import { describeColumnConflict } from '@/lib/schedule/wording';
 import { SPACING } from '@/theme/metrics';
 import { StepScreen } from '../StepScreen';
 import type { StepFrame } from '../StepScreen';
@@ -35,6 +37,9 @@ export function ColumnsStep({ frame, onNext }: { frame: StepFrame; onNext(): voi
         rowGap={SPACING.sm}
         listHeader={
           <>
+            {listColumnConflicts(columns, layout).map((conflict) => (
+              <Notice key={conflict.field} message={describeColumnConflict(conflict)} />
+            ))}
             <HeaderField session={session} />
             <DefaultFields session={session} />
             <SectionHeading

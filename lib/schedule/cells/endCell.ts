@@ -3,6 +3,7 @@ import type { CableEnd } from '@/lib/cables/cable';
 import { cableEndRules } from '@/lib/cables/recordRules';
 import { describeEnd } from '@/lib/cables/wording';
 import type { Catalog } from '@/lib/catalog/catalog';
+import { GENDER_WORDS } from '@/lib/catalog/spellings';
 import { insertGenderWord } from '@/lib/catalog/wording';
 import { splitEndText } from '../endText';
 import { getConnectorName, matchConnectors } from '../entryNames';
@@ -10,6 +11,15 @@ import { createNameQuestion } from '../questions';
 import type { CellQuestion, EndKey } from '../questions';
 import { acceptCell, rejectCell, toReading, UNANSWERED } from './reading';
 import type { CellReading, CellResult } from './reading';
+
+/** Leaves `name` as it is where it already has that gender, as "XLR-F" beside "F" does. */
+function addGender(name: string, genderText: string, catalog: Catalog): string {
+  if (name === '' || genderText === '') return name;
+  const [match, otherMatch] = matchConnectors(name, catalog);
+  const gender = otherMatch ? null : match?.gender;
+  const isRedundant = gender && GENDER_WORDS[gender].includes(genderText.toLowerCase());
+  return isRedundant ? name : insertGenderWord(name, genderText);
+}
 
 /** `genderText` is the cell of a separate gender column. */
 export function readEndCell(
@@ -19,7 +29,7 @@ export function readEndCell(
   catalog: Catalog,
 ): CellReading<CableEnd> {
   const { name: bareName, connectorCount, ferrules } = splitEndText(text);
-  const name = bareName && genderText ? insertGenderWord(bareName, genderText) : bareName;
+  const name = addGender(bareName, genderText, catalog);
 
   function addWrittenParts(baseEnd: CableEnd): CellResult<CableEnd> {
     const end = { ...baseEnd, ...ferrules };

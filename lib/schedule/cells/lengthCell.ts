@@ -15,11 +15,12 @@ import type { CellReading } from './reading';
 /** Six decimals of a metre, the largest unit, are one micrometre. */
 const MAX_DECIMAL_COUNT = 6;
 const MISSING_LENGTH_QUESTION: CellQuestion = { id: 'length', kind: 'length', text: '' };
-const UNIT_QUESTION_ID = 'unit';
 
 interface LengthContext {
   /** The unit that the heading or the row states for a bare number. */
   statedUnit: LengthUnit | undefined;
+  /** The cell of a separate unit column. Each unknown unit has a question of its own. */
+  unitText: string;
   projectUnit: ProjectUnit;
   numberStyle: NumberStyle;
 }
@@ -48,7 +49,7 @@ function isPlainDecimal(text: string, { statedUnit, numberStyle }: LengthContext
 }
 
 export function readLengthCell(text: string, context: LengthContext): CellReading<number> {
-  const { statedUnit, projectUnit, numberStyle } = context;
+  const { statedUnit, unitText, projectUnit, numberStyle } = context;
   if (text === '') {
     return {
       questions: [MISSING_LENGTH_QUESTION],
@@ -64,13 +65,17 @@ export function readLengthCell(text: string, context: LengthContext): CellReadin
     unambiguousText.ok ? unambiguousText.value : text.replace(/[.,]/, ''),
   );
   const needsUnit = !statedUnit && bareNumber.ok && bareNumber.value > 0;
-  const unitQuestion: CellQuestion = { id: UNIT_QUESTION_ID, kind: 'unit', text };
+  const unitQuestion: CellQuestion = {
+    id: `unit:${unitText.toLowerCase()}`,
+    kind: 'unit',
+    text: `${text} ${unitText}`.trim(),
+  };
 
   return {
     questions: needsUnit ? [...numberReading.questions, unitQuestion] : numberReading.questions,
     resolve(answers) {
       const numberText = numberReading.resolve(answers);
-      const unit = needsUnit ? answers[UNIT_QUESTION_ID]?.unit : (statedUnit ?? projectUnit);
+      const unit = needsUnit ? answers[unitQuestion.id]?.unit : (statedUnit ?? projectUnit);
       if (!numberText.ok || !unit) return UNANSWERED;
       const length = parseStoredLength(numberText.value, unit);
       return length.ok ? length : rejectCell('length', text, length.message);

@@ -7,9 +7,13 @@ import type { NumberStyle } from './ambiguousNumber';
 import { acceptCell, rejectCell, toReading } from './reading';
 import type { CellReading } from './reading';
 
-const COUNT_WORD = /^[x×]|(?:[x×]|pcs?\.?|pieces?|ea\.?|off)$/i;
+const COUNT_WORD = /^[x×]|(?:[x×]|pcs?|pieces?|ea|each|off|nos?|nr|stk)\.?$/i;
 
 const quantityField = createNumberField(cableRunRules.shape.quantity, '4');
+
+export function isCountWord(text: string): boolean {
+  return COUNT_WORD.exec(text)?.[0] === text;
+}
 
 export function parseQuantity(text: string): ParseResult {
   const { data, error } = quantityField.safeParse(text);
