@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { installCatalog } from './catalog/installCatalog';
 import { prepareDatabase } from './db/migrate';
 import type { Repository } from './db/repository';
@@ -14,6 +15,8 @@ export async function openRepository(
   const repository = createSqliteRepository(connection, services.createId);
   await installCatalog(repository);
   // Beside a new database every file looks orphaned, yet it may be all that is left of a job.
-  if (!isNewDatabase) await deleteOrphanFiles(repository, services.files);
+  if (isNewDatabase) return repository;
+  // The sweep only frees space, so its failure must not keep users from their projects.
+  await deleteOrphanFiles(repository, services.files).catch(noop);
   return repository;
 }

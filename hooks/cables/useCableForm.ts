@@ -38,7 +38,11 @@ export function useCableForm(source: CableSource, onSaved: (cableId: string) => 
   const storedLength = source.cable?.lengthEach;
 
   async function saveCable(transaction: Transaction, design: CableDesign): Promise<Cable> {
-    if (storedCable) {
+    // Undo can delete the cable while its form is open. Saving then adds it again.
+    if (
+      storedCable &&
+      (await transaction.listRows('cableRuns', { id: storedCable.id })).length > 0
+    ) {
       await updateCables(transaction, [storedCable.id], pickChangedFields(storedCable, design));
       return { ...storedCable, ...design };
     }

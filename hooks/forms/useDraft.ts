@@ -1,5 +1,5 @@
 import { cloneDeep, isEqual, noop } from 'es-toolkit';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useDatabase } from '@/hooks/useDatabase';
@@ -18,6 +18,8 @@ export interface Draft<Values> {
   /** The values that an earlier visit left unsaved, until they are restored or discarded. */
   offeredValues: Values | undefined;
   dismissOffer(): void;
+  /** Drops what this visit stored, and puts back a draft that is still on offer. */
+  discardEdits(): void;
   discard(): void;
 }
 
@@ -54,6 +56,15 @@ export function useDraft<Values extends FieldValues>(
   const offeredDraft =
     storedDrafts.status === 'ready' && !isOfferDismissed ? storedDrafts.value[0] : undefined;
 
+  function discardEdits(): void {
+    writeDraft(repository, id, projectId ?? null, offeredDraft?.values ?? null);
+  }
+
+  const storeValues = useEffectEvent((values: Values) => {
+    if (isEqual(values, baselineValues)) discardEdits();
+    else writeDraft(repository, id, projectId ?? null, values);
+  });
+
   useEffect(() => {
     let lastValues = baselineValues;
     return subscribe({
@@ -61,21 +72,17 @@ export function useDraft<Values extends FieldValues>(
       callback: ({ values }) => {
         if (isEqual(values, lastValues)) return;
         lastValues = cloneDeep(values);
-        writeDraft(
-          repository,
-          id,
-          projectId ?? null,
-          isEqual(values, baselineValues) ? null : lastValues,
-        );
+        storeValues(lastValues);
       },
     });
-  }, [subscribe, baselineValues, repository, id, projectId]);
+  }, [subscribe, baselineValues]);
 
   const dismissOffer = (): void => setIsOfferDismissed(true);
   return {
     id,
     offeredValues: offeredDraft && { ...baselineValues, ...offeredDraft.values },
     dismissOffer,
+    discardEdits,
     discard() {
       dismissOffer();
       writeDraft(repository, id, projectId ?? null, null);

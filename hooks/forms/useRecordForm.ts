@@ -75,7 +75,7 @@ export function useRecordForm<Values extends FieldValues, Output, Result>({
   function requestLeave(leave: () => void): void {
     if (!isDirty) return leave();
     const discardAndLeave = (): void => {
-      draft.discard();
+      draft.discardEdits();
       setIsLeaving(true);
       leave();
     };

@@ -1,24 +1,28 @@
-import { isEqual, pickBy, zip } from 'es-toolkit';
+import { isEqual, pick, zip } from 'es-toolkit';
 import type { Change, Transaction } from './repository';
-import { listIds } from './rows';
-import type { Row, TableName } from './tables';
+import { indexById, listIds } from './rows';
+import type { AnyRow, Row, TableName } from './tables';
 
-/** Restores only the columns that the update changed, so later edits to other columns survive. */
+/**
+ * Restores only the columns that the update changed, so later edits to other columns survive.
+ * A bulk update also skips each row in which those columns have been edited since.
+ */
 async function revertUpdate(
   transaction: Transaction,
   { table, rows, previousRows }: Extract<Change, { kind: 'update' }>,
 ): Promise<void> {
-  const patchesById = new Map(
-    zip(previousRows, rows).map(([previous, next]) => [
-      previous.id,
-      pickBy(previous, (value, key) => !isEqual(value, next[key])),
-    ]),
+  const storedRowsById = indexById<AnyRow>(
+    await transaction.listRows(table, { id: listIds(rows) }),
   );
-  const storedRows = await transaction.listRows(table, { id: listIds(rows) });
-  await transaction.saveRows(
-    table,
-    storedRows.map((row) => ({ ...row, ...patchesById.get(row.id) })),
-  );
+  const isBulkUpdate = rows.length > 1;
+  const revertedRows = zip(previousRows, rows).flatMap(([previous, next]) => {
+    const stored = storedRowsById.get(next.id);
+    if (!stored) return [];
+    const changedKeys = Object.keys(previous).filter((key) => !isEqual(previous[key], next[key]));
+    const isEditedSince = changedKeys.some((key) => !isEqual(stored[key], next[key]));
+    return isBulkUpdate && isEditedSince ? [] : { ...stored, ...pick(previous, changedKeys) };
+  });
+  await transaction.saveRows(table, revertedRows as Row<TableName>[]);
 }
 
 export async function revertChanges(

@@ -5,7 +5,7 @@ import type { Project, ProjectData } from '@/lib/db/tables';
 import { NO_RESULT } from '@/lib/fat/fat';
 import type { Services } from '@/lib/services';
 import { buildCopyName } from '@/lib/text/copyName';
-import { deleteFiles } from './ownedFiles';
+import { deferFileDeletion, deleteFiles } from './ownedFiles';
 import {
   insertProjectData,
   listProjectFileNames,
@@ -37,7 +37,7 @@ function clearProgress(data: ProjectData): ProjectData {
 }
 
 /** Copies files before rows, so that a failure leaves no copy at all. */
-export async function duplicateProject(
+async function copyProject(
   repository: Repository,
   { files, createId }: Pick<Services, 'files' | 'createId'>,
   projectId: string,
@@ -77,4 +77,9 @@ export async function duplicateProject(
     throw error;
   }
   return project;
+}
+
+/** The app stays in use meanwhile, so the source or its photos can be deleted before they are copied. */
+export function duplicateProject(...parameters: Parameters<typeof copyProject>): Promise<Project> {
+  return deferFileDeletion(() => copyProject(...parameters));
 }

@@ -1,7 +1,15 @@
+import pLimit from 'p-limit';
 import type { Change, RowReader } from '@/lib/db/repository';
 import { FILE_COLUMNS } from '@/lib/db/tables';
 import type { AnyRow, TableName } from '@/lib/db/tables';
 import type { FileStore } from '@/lib/files/fileStore';
+
+const runExclusively = pLimit(1);
+
+/** Runs `operation`, and defers every `deleteFilesOfDeletedRows` call until it has settled. */
+export function deferFileDeletion<Result>(operation: () => Promise<Result>): Promise<Result> {
+  return runExclusively(operation);
+}
 
 export function listOwnedFileNames(table: TableName, rows: readonly AnyRow[]): string[] {
   const columnKeys: readonly string[] = FILE_COLUMNS[table] ?? [];
@@ -23,7 +31,7 @@ export function deleteFilesOfDeletedRows(
   const fileNames = changes
     .filter((change) => change.kind === 'delete')
     .flatMap((change) => listOwnedFileNames(change.table, change.rows));
-  return deleteFiles(files, fileNames);
+  return runExclusively(() => deleteFiles(files, fileNames));
 }
 
 /** Deletes files that no row owns. Nothing else may add files while it runs. */

@@ -85,6 +85,16 @@ test('reverting keeps a later edit to another column', async () => {
   ]);
 });
 
+test('reverting an update of one row also replaces a later edit of that column', async () => {
+  const { repository, renameRoom } = await openRoomFixture();
+  const changes = await renameRoom('Foyer');
+  await renameRoom('Lobby');
+
+  await repository.write((transaction) => revertChanges(transaction, changes));
+
+  expect(await repository.listRows('rooms')).toMatchObject([{ name: 'Hall' }]);
+});
+
 test('a write to a child row advances the updatedAt of its project', async () => {
   const { repository, data, renameRoom } = await openRoomFixture();
 

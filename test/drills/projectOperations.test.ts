@@ -132,3 +132,12 @@ describe('at max_page_count, with the real SQLITE_FULL', () => {
     expect(await device.repository.listRows('projects')).toEqual([]);
   });
 });
+
+test('the app starts when the sweep cannot list the files', async () => {
+  const device = await openFilledDevice();
+  jest.spyOn(device.files, 'listNames').mockRejectedValue(new Error('Injected fault'));
+
+  const { repository } = await restartApp(device);
+
+  expect(await repository.listRows('projects')).toHaveLength(1);
+});

@@ -53,6 +53,41 @@ describe('a form with unsaved changes', () => {
   });
 });
 
+describe('a draft that is on offer', () => {
+  const draft = { id: 'global/project/new', projectId: null, values: { name: 'Town Hall' } };
+
+  async function typeBesideOffer() {
+    const { repository } = await renderApp('/');
+    await screen.findByRole('button', { name: 'Settings' });
+    await repository.write((transaction) => transaction.insertRows('drafts', [draft]));
+    await act(() => router.navigate('/project-editor/new'));
+    await screen.findByRole('button', { name: 'Restore draft' });
+    await fireEvent.changeText(screen.getByLabelText('Client'), 'P');
+    expect(await repository.listRows('drafts')).toMatchObject([{ values: { client: 'P' } }]);
+    return repository;
+  }
+
+  test('is kept when a keystroke is deleted again', async () => {
+    const repository = await typeBesideOffer();
+    await fireEvent.changeText(screen.getByLabelText('Client'), '');
+    expect(await repository.listRows('drafts')).toMatchObject([draft]);
+  });
+
+  test('is kept when the newer changes are discarded', async () => {
+    const repository = await typeBesideOffer();
+    await pressButton('Close');
+    await pressButton('Discard');
+    expect(await repository.listRows('drafts')).toMatchObject([draft]);
+  });
+
+  test('does not return after Discard draft', async () => {
+    const repository = await typeBesideOffer();
+    await pressButton('Discard draft');
+    await fireEvent.changeText(screen.getByLabelText('Client'), '');
+    expect(await repository.listRows('drafts')).toMatchObject([]);
+  });
+});
+
 test('a field error is announced on iOS, which has no live regions', async () => {
   await renderApp('/project-editor/new');
   await pressButton('Save');
