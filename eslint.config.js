@@ -52,6 +52,7 @@ module.exports = defineConfig([
     linterOptions: { noInlineConfig: true },
     settings: {
       'import/resolver': { typescript: true },
+      'import/internal-regex': '^@/',
       'import/ignore': ['node_modules'],
     },
     rules: {

@@ -1,9 +1,9 @@
 import '@expo/metro-runtime';
-import { App } from '@/App';
-import type { AppServices } from '@/App';
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
+import type { AppServices } from '@/App';
+import { App } from '@/App';
 import { openBrowserDatabase } from './standIns/database';
 import { documentPicker } from './standIns/documentPicker';
 import { fileExporter } from './standIns/fileExporter';

@@ -17,6 +17,7 @@ import {
   toCableSpecFormValues,
 } from '@/lib/catalog/forms/cableSpecForm';
 import { sanitizeParentId } from '@/lib/catalog/forms/entryFields';
+import { convertDraftUnit } from '@/lib/forms/fields';
 import type { EntryEditorProps } from './entryEditorProps';
 import { AliasesField, FiguresHeading, ParentFields } from './EntryFields';
 
@@ -39,7 +40,7 @@ export function CableSpecEditor({
     initialValues: toCableSpecFormValues(entry, unit),
     save: (transaction, values) => saveCableSpec(transaction, entry, values),
     sanitizeDraft: (values) => ({
-      ...values,
+      ...convertDraftUnit(values, 'maxRunLength', unit),
       cableTypeId: sanitizeParentId(values.cableTypeId, catalog.cableTypes),
     }),
     onSaved,

@@ -37,7 +37,9 @@ export function ItemEditor({ device, item }: ItemEditorProps): ReactElement {
     schema: itemFormSchema,
     initialValues: toItemFormValues(item),
     async save(transaction, values) {
-      if (item) await transaction.updateRows('fatItems', [item.id], values);
+      // An Undo that is still on screen can delete the item while its form is open.
+      const [storedItem] = item ? await transaction.listRows('fatItems', { id: item.id }) : [];
+      if (storedItem) await transaction.updateRows('fatItems', [storedItem.id], values);
       else await appendItems(transaction, device, [createItemValues(values)]);
       return values;
     },

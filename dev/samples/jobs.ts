@@ -1,5 +1,5 @@
-import type { Project, ProjectData } from '@/lib/db/tables';
 import dayjs from 'dayjs';
+import type { Project, ProjectData } from '@/lib/db/tables';
 import { createJobBuilder } from './jobBuilder';
 import type { JobBuilder } from './jobBuilder';
 import { ampSamples } from './sections/ampSamples';

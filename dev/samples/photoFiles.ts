@@ -1,6 +1,6 @@
+import { groupBy } from 'es-toolkit';
 import { PHOTO_ENCODING, THUMBNAIL_ENCODING } from '@/lib/photos/importPhotos';
 import type { Photo } from '@/lib/photos/photo';
-import { groupBy } from 'es-toolkit';
 import { saveBlobs } from '../standIns/fileStore';
 import { encodeScaledImage } from '../standIns/imageService';
 import { drawScene } from './scenes/drawScene';

@@ -1,9 +1,9 @@
+import { range } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
 import { installCatalog } from '@/lib/catalog/installCatalog';
 import type { Repository } from '@/lib/db/repository';
 import type { ProjectData } from '@/lib/db/tables';
 import { insertProjectData } from '@/lib/projects/projectData';
-import { range } from 'es-toolkit';
-import { randomUUID } from 'expo-crypto';
 import { devOptions } from '../options';
 import { buildSampleJob, generateJob, SAMPLE_JOB_NAMES } from './jobs';
 import { savePhotoFiles } from './photoFiles';

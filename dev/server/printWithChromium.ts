@@ -1,6 +1,6 @@
-import type { PageLayout } from '@/lib/pdf/printer';
 import pLimit from 'p-limit';
 import type { Page } from 'playwright-core';
+import type { PageLayout } from '@/lib/pdf/printer';
 import { POINTS_PER_INCH } from '../../lib/pdf/pageLayout';
 import { launchChromium } from './chromium';
 

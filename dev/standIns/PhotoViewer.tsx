@@ -1,10 +1,10 @@
-import { Chip } from '@/components/ui/Chip';
-import { HStack } from '@/components/ui/Stack';
-import type { PhotoViewerProps } from '@/lib/photos/imageService';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { Image, StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { HStack } from '@/components/ui/Stack';
+import type { PhotoViewerProps } from '@/lib/photos/imageService';
 
 /** react-native-image-viewing cannot be bundled for the web. Buttons stand in for its gestures. */
 export function PhotoViewer({

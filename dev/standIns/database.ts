@@ -1,9 +1,9 @@
+import { randomUUID } from 'expo-crypto';
 import { openDatabase } from '@/device/database';
 import type { DatabaseConnection } from '@/lib/db/connection';
 import { prepareDatabase } from '@/lib/db/migrate';
 import { createSqliteRepository } from '@/lib/db/sqliteRepository';
 import { UserFacingError } from '@/lib/errors';
-import { randomUUID } from 'expo-crypto';
 import { devOptions } from '../options';
 import { seedDatabase } from '../samples/seedDatabase';
 import { withIdleProbe } from './idleProbe';

@@ -1,6 +1,6 @@
+import { createStore, del, get, keys, setMany } from 'idb-keyval';
 import { STORAGE_FULL_TEXT } from '@/lib/errors';
 import type { FileStore } from '@/lib/files/fileStore';
-import { createStore, del, get, keys, setMany } from 'idb-keyval';
 import { devOptions } from '../options';
 
 const store = createStore('crimpsheet-files', 'files');

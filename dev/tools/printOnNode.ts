@@ -3,6 +3,7 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { createCanvas } from '@napi-rs/canvas';
 import { BUILT_IN_CATALOG } from '@/lib/catalog/builtIn';
 import { createCatalog } from '@/lib/catalog/catalog';
 import type { CatalogRows } from '@/lib/catalog/catalog';
@@ -11,7 +12,6 @@ import type { PageLayout, PrintEngine } from '@/lib/pdf/printer';
 import { printReport } from '@/lib/pdf/printReport';
 import type { EncodedImage } from '@/lib/photos/imageService';
 import type { ReportOptions } from '@/lib/report/section';
-import { createCanvas } from '@napi-rs/canvas';
 import { printWithChromium } from '../server/printWithChromium';
 
 const WEBKIT_SCRIPT_PATH = path.resolve(__dirname, '../../.ci/webkit-pdf');

@@ -3,8 +3,8 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
-import { SECTION_KEYS } from '@/lib/report/sectionRegistry';
 import { z } from 'zod';
+import { SECTION_KEYS } from '@/lib/report/sectionRegistry';
 import { buildSampleJob, SAMPLE_JOB_NAMES } from '../samples/jobs';
 import { SAMPLE_HEADER } from '../samples/reportHeader';
 import { printOnNode } from './printOnNode';

@@ -2,6 +2,10 @@
 //   npx tsx dev/tools/writeFormatFixtures.ts
 // Run it after adding a migration. Never rewrite the files of a format that has been released.
 import { mkdir, writeFile } from 'node:fs/promises';
+import { createCanvas } from '@napi-rs/canvas';
+import { noop } from 'es-toolkit';
+import initSqlJs from 'sql.js';
+import type { Database } from 'sql.js';
 import { FORMAT_VERSION } from '@/lib/backup/format';
 import { writeBackup } from '@/lib/backup/writeBackup';
 import { installCatalog } from '@/lib/catalog/installCatalog';
@@ -9,10 +13,6 @@ import type { DatabaseConnection, SqlValue } from '@/lib/db/connection';
 import { prepareDatabase } from '@/lib/db/migrate';
 import { createSqliteRepository } from '@/lib/db/sqliteRepository';
 import type { FileStore } from '@/lib/files/fileStore';
-import { createCanvas } from '@napi-rs/canvas';
-import { noop } from 'es-toolkit';
-import initSqlJs from 'sql.js';
-import type { Database } from 'sql.js';
 import { buildEveryTableJob, insertSamples, SAMPLE_LIBRARY } from '../samples/everyTable';
 
 const OUTPUT_DIRECTORY = `test/fixtures/formats/${FORMAT_VERSION}`;

@@ -13,6 +13,8 @@ export type Heatshrink = Pick<
 /** A stored cable run together with both of its ends. */
 export type Cable = CableRun & { endA: CableEnd; endB: CableEnd };
 
+export type EndKey = 'endA' | 'endB';
+
 export const NO_BENCH_PROGRESS = {
   cutCount: 0,
   labelledCount: 0,

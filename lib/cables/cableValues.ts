@@ -1,12 +1,12 @@
 // What Cable Detail holds while a cable is being entered.
 import type { Catalog } from '@/lib/catalog/catalog';
+import { convertDraftUnit } from '@/lib/forms/fields';
 import { sanitizeRoomId } from '@/lib/rooms/rooms';
 import type { Room } from '@/lib/rooms/rooms';
 import { getDefaultHeatshrink } from '@/lib/standards/standards';
 import type { StandardsRows } from '@/lib/standards/standards';
 import { formatLengthInput } from '@/lib/units/length';
 import type { ProjectUnit } from '@/lib/units/length';
-import { parseNumber } from '@/lib/units/number';
 import { BLANK_END, DESIGN_DEFAULTS } from './cable';
 import type { CableDesign } from './cable';
 import { createBlankEndValues, toEndValues } from './endForm';
@@ -125,15 +125,13 @@ export function sanitizeCableValues(
       ? end
       : { ...end, connectorId: null, gender: BLANK_END.gender, hasFerrules: false };
   const spec = catalog.cableSpecs.findById(values.cableSpecId);
-  const needsUnit = values.lengthUnit !== unit && parseNumber(values.lengthEach).ok;
   return {
-    ...values,
+    ...convertDraftUnit(values, 'lengthEach', unit),
     cableTypeId: spec?.cableTypeId ?? catalog.cableTypes.findById(values.cableTypeId)?.id ?? null,
     cableSpecId: spec?.id ?? null,
     endA: sanitizeEnd(values.endA),
     endB: sanitizeEnd(values.endB),
-    lengthEach: needsUnit ? `${values.lengthEach} ${values.lengthUnit}` : values.lengthEach,
-    lengthUnit: unit,
+
     fromRoomId: sanitizeRoomId(rooms, values.fromRoomId),
     toRoomId: sanitizeRoomId(rooms, values.toRoomId),
   };

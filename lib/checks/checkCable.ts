@@ -1,11 +1,9 @@
-import type { CableEnd } from '@/lib/cables/cable';
+import type { CableEnd, EndKey } from '@/lib/cables/cable';
 import { findHeatshrinkSize } from '@/lib/cables/heatshrink';
 import type { Catalog } from '@/lib/catalog/catalog';
 import { findRootFamilyId } from '@/lib/catalog/families';
 import type { CableDraft, CableFacts, EndFacts, ProjectFacts, Rule, RuleInfo } from './rule';
 import { RULES } from './rules';
-
-type EndKey = 'endA' | 'endB';
 
 export interface CableWarning extends RuleInfo {
   message: string;

@@ -1,7 +1,7 @@
 // Form fields hold the text that was typed. These schemas turn it into stored values.
 import { z } from 'zod';
 import { formatLength, formatLengthInput } from '@/lib/units/length';
-import type { LengthUnit } from '@/lib/units/length';
+import type { LengthUnit, ProjectUnit } from '@/lib/units/length';
 import { acceptValue, parseNumber, rejectValue } from '@/lib/units/number';
 import type { ParseResult } from '@/lib/units/number';
 import { parseLength } from '@/lib/units/parseLength';
@@ -73,4 +73,21 @@ export function parseLengthField(
 
 export function createLengthField(options: LengthFieldOptions): TextField<number> {
   return createParsedField((text) => parseLengthField(text, options));
+}
+
+/**
+ * Moves a draft into the form's current `unit`. A bare number that was typed in another unit gets
+ * that unit appended, so that 25 ft never comes back as 25 m.
+ */
+export function convertDraftUnit<
+  Name extends string,
+  Values extends Record<Name, string> & { lengthUnit: ProjectUnit },
+>(values: Values, fieldName: Name, unit: ProjectUnit): Values {
+  const text = values[fieldName];
+  const needsUnit = values.lengthUnit !== unit && parseNumber(text).ok;
+  return {
+    ...values,
+    [fieldName]: needsUnit ? `${text} ${values.lengthUnit}` : text,
+    lengthUnit: unit,
+  };
 }

@@ -1,7 +1,7 @@
 // A cable does not record its signal, so a pinout is chosen only where the connector, the cable type
 // and the far end leave one standard. Anything else gets none.
 import { compact, uniq } from 'es-toolkit';
-import type { CableDesign, CableEnd } from '@/lib/cables/cable';
+import type { CableDesign, CableEnd, EndKey } from '@/lib/cables/cable';
 import { isAnalogueAudio, isStarQuad } from '@/lib/catalog/cableKinds';
 import type { CableSpec, Catalog } from '@/lib/catalog/catalog';
 import { getCableVersionId } from '@/lib/catalog/mates';
@@ -69,11 +69,7 @@ function findAnaloguePinout(end: CableEnd, farEnd: CableEnd, spec: CableSpec): P
 }
 
 /** Finds the standard wiring of one end of a cable, if there is one. */
-function findPinout(
-  cable: WiredCable,
-  endKey: 'endA' | 'endB',
-  catalog: Catalog,
-): Pinout | undefined {
+function findPinout(cable: WiredCable, endKey: EndKey, catalog: Catalog): Pinout | undefined {
   const spec = catalog.cableSpecs.getById(cable.cableSpecId);
   const [end, farEnd] = endKey === 'endA' ? [cable.endA, cable.endB] : [cable.endB, cable.endA];
   const [key, farKey] = [getWiringKey(end), getWiringKey(farEnd)];

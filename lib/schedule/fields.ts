@@ -16,6 +16,7 @@ export const FIELD_LABELS = {
   genderA: 'Gender A',
   genderB: 'Gender B',
   unit: 'Length unit',
+  inches: 'Inches after feet',
   bought: 'Bought',
   estimated: 'Estimated',
   throughVoid: 'Through a void',

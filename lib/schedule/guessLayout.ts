@@ -4,7 +4,7 @@ import { toNameKey } from '@/lib/text/search';
 import { hasOwnUnit } from './cells/lengthCell';
 import { findCableType, matchCables, matchConnectors } from './entryNames';
 import type { ScheduleField } from './fields';
-import { findHeader, matchHeadings, rankHeading } from './headings';
+import { findHeader, findNamedUnit, matchHeadings, rankHeading } from './headings';
 import { listColumns, splitRecords } from './layout';
 import type { ScheduleColumn, ScheduleLayout } from './layout';
 import type { ScheduleTable } from './table';
@@ -55,6 +55,17 @@ function guessFromHeadings(
   });
 }
 
+/** In "Feet, Inches", the second column is a part of the length and not a second length. */
+function addInchesField(fields: Fields, columns: readonly ScheduleColumn[]): Fields {
+  const lengthIndex = fields.indexOf('length');
+  if (findNamedUnit(columns[lengthIndex]?.name ?? '') !== 'ft') return fields;
+  return columns.map(({ index, name }) =>
+    index === lengthIndex + 1 && /^in(ch(es)?|s)?\.?$/i.test(name)
+      ? 'inches'
+      : (fields[index] ?? null),
+  );
+}
+
 export function guessLayout(
   table: ScheduleTable,
   catalog: Catalog,
@@ -70,5 +81,5 @@ export function guessLayout(
     const candidates = columns.filter((column) => guesses[column.index] === field);
     return maxBy(candidates, ({ name }) => rankHeading(name))?.index === index ? field : null;
   });
-  return { headerIndex, fields };
+  return { headerIndex, fields: addInchesField(fields, columns) };
 }

@@ -1,9 +1,8 @@
 import { pick } from 'es-toolkit';
 import { NO_HEATSHRINK } from '@/lib/cables/cable';
-import type { CableDesign, CableEnd, Heatshrink } from '@/lib/cables/cable';
+import type { CableDesign, CableEnd, Heatshrink, EndKey } from '@/lib/cables/cable';
 import type { ScheduleField } from './fields';
 import type { ScheduleLayout } from './layout';
-import type { EndKey } from './questions';
 
 const HEATSHRINK_KEYS = Object.keys(NO_HEATSHRINK) as (keyof Heatshrink)[];
 

@@ -1,5 +1,5 @@
 // Whatever a schedule leaves open becomes one question, which is answered for all of its rows.
-import type { CableEnd, Heatshrink } from '@/lib/cables/cable';
+import type { CableEnd, Heatshrink, EndKey } from '@/lib/cables/cable';
 import type { LengthUnit } from '@/lib/units/length';
 import { toTradeNameKey } from './entryNames';
 
@@ -7,7 +7,6 @@ import { toTradeNameKey } from './entryNames';
 const QUESTION_KINDS = ['length', 'unit', 'number', 'cable', 'end', 'heatshrink'] as const;
 
 export type QuestionKind = (typeof QUESTION_KINDS)[number];
-export type EndKey = 'endA' | 'endB';
 
 export interface RowIdentity {
   line: number;

@@ -6,11 +6,11 @@ import { detectNumberStyle } from './cells/ambiguousNumber';
 import { readCableCell } from './cells/cableCell';
 import { readEndCell } from './cells/endCell';
 import { readHeatshrinkCell } from './cells/heatshrinkCell';
-import { readLengthCell } from './cells/lengthCell';
+import { hasOwnUnit, readLengthCell } from './cells/lengthCell';
 import { isCountWord, readQuantityCell } from './cells/quantityCell';
 import type { CellReading } from './cells/reading';
 import { readCellText } from './cellText';
-import type { GetCellText } from './fields';
+import type { GetCellText, ScheduleField } from './fields';
 import { findNamedUnit } from './headings';
 import { splitRecords } from './layout';
 import type { ScheduleLayout } from './layout';
@@ -50,12 +50,29 @@ export function createTextAccessor(
     return compact(lines).join('\n');
   }
 
+  function getCell({ cells }: ScheduleRecord, field: ScheduleField): string {
+    return cells[indexesByField.get(field) ?? -1] ?? '';
+  }
+
+  function readLengthText(record: ScheduleRecord): string {
+    const length = readCellText(getCell(record, 'length'));
+    const inches = readCellText(getCell(record, 'inches'));
+    if (!inches) return length;
+    return hasOwnUnit(length) ? `${length} ${inches}` : `${length || 0}' ${inches}`;
+  }
+
+  /** "#N/A" is a failed formula. Read as an empty cell, it would become a quantity of 1. */
+  function readQuantityText(record: ScheduleRecord): string {
+    const cell = getCell(record, 'quantity');
+    return cell.startsWith('#') ? cell : readCellText(cell);
+  }
+
   return (record) => (field) => {
     if (field === 'note' && noteIndexes.length > 1) return joinNotes(record);
-    const index = indexesByField.get(field);
-    const text = index === undefined ? '' : readCellText(record.cells[index]);
     // A truncated number is unreadable, and the number patterns are quadratic in its length.
-    return field === 'length' || field === 'quantity' ? truncateText(text) : text;
+    if (field === 'length') return truncateText(readLengthText(record));
+    if (field === 'quantity') return truncateText(readQuantityText(record));
+    return readCellText(getCell(record, field));
   };
 }
 

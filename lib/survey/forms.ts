@@ -37,10 +37,16 @@ type RouteValues = RowValues<'measuredRoutes'>;
 export function createRouteFormSchema(
   unit: ProjectUnit,
   storedLength: number | undefined,
-): z.ZodType<RouteValues, Omit<RouteValues, 'length'> & { length: string }> {
-  return measuredRouteRules.extend({
-    length: createLengthField({ unit, maxLength: getMaxLength(unit), storedLength }),
-    fromRoomId: z.string().nullable(),
-    toRoomId: z.string().nullable(),
-  });
+): z.ZodType<
+  RouteValues,
+  Omit<RouteValues, 'length'> & { length: string; lengthUnit: ProjectUnit }
+> {
+  return measuredRouteRules
+    .extend({
+      length: createLengthField({ unit, maxLength: getMaxLength(unit), storedLength }),
+      fromRoomId: z.string().nullable(),
+      toRoomId: z.string().nullable(),
+      lengthUnit: z.enum(['ft', 'm']),
+    })
+    .transform(({ lengthUnit, ...route }) => route);
 }

@@ -27,13 +27,15 @@ function parseFraction(text: string): number | null {
   return fraction < 1 ? Number(whole ?? 0) + fraction : null;
 }
 
+export function rejectAmbiguousNumber(text: string): ParseResult {
+  const asThousands = text.replace(/[.,]/, '');
+  const asDecimal = Number(text.replace(',', '.'));
+  return rejectValue(`${text} can be read two ways. Type ${asThousands} or ${asDecimal}.`);
+}
+
 /** Parses normalized text as an unsigned decimal (point or comma), fraction or mixed number. */
 export function parseMagnitude(text: string, invalidMessage: string): ParseResult {
-  if (AMBIGUOUS_COMMA.test(text)) {
-    const asThousands = text.replace(',', '');
-    const asDecimal = Number(text.replace(',', '.'));
-    return rejectValue(`${text} can be read two ways. Type ${asThousands} or ${asDecimal}.`);
-  }
+  if (AMBIGUOUS_COMMA.test(text)) return rejectAmbiguousNumber(text);
   if (DECIMAL.test(text)) return acceptValue(Number(text.replace(',', '.')));
   if (COMMA_GROUPED.test(text)) return acceptValue(Number(text.replace(/,/g, '')));
   if (DOT_GROUPED.test(text)) return acceptValue(Number(text.replace(/\./g, '').replace(',', '.')));

@@ -1,6 +1,12 @@
 import { toMicrometres } from './length';
 import type { LengthUnit } from './length';
-import { acceptValue, normalizeNumberText, parseMagnitude, rejectValue } from './number';
+import {
+  acceptValue,
+  normalizeNumberText,
+  parseMagnitude,
+  rejectAmbiguousNumber,
+  rejectValue,
+} from './number';
 import type { ParseResult } from './number';
 
 const MAX_TEXT_LENGTH = 40;
@@ -25,6 +31,8 @@ const UNIT_SPELLINGS: [RegExp, LengthUnit][] = [
 const FEET_AND_INCHES = /^(\d+) ?ft ?-? ?([^a-z]+?) ?(?:in)?$/;
 // "3m5" is refused: it could be 3.05 m or 3.5 m.
 const METRES_AND_CENTIMETRES = /^(\d+) ?m ?(?:(\d{2})|(\d{1,2}) ?cm)$/;
+// In millimetres, "1.500" is as likely to mean 1500 as 1.5.
+const DOT_GROUPED_THOUSANDS = /^[1-9]\.\d\d0$/;
 const SINGLE_UNIT = /^([^a-z]+?) ?(ft|in|mm|cm|m)?$/;
 
 function normalizeLengthText(text: string): string {
@@ -55,6 +63,8 @@ export function parseLength(text: string, defaultUnit: LengthUnit): ParseResult 
   }
 
   const [, magnitudeText = '', unit = defaultUnit] = SINGLE_UNIT.exec(normalized) ?? [];
+  if (unit === 'mm' && DOT_GROUPED_THOUSANDS.test(magnitudeText))
+    return rejectAmbiguousNumber(magnitudeText);
   const magnitude = parseMagnitude(magnitudeText, invalidMessage);
   return magnitude.ok ? acceptValue(toMicrometres(magnitude.value, unit as LengthUnit)) : magnitude;
 }

@@ -57,3 +57,18 @@ test.each([
   const table = await parseTable(`${HEADER},${heading}\n${ROW},6`);
   expect(isLayoutUncertain(listColumns(table, 0), guessLayout(table, catalog))).toBe(expected);
 });
+
+test.each([
+  ['12,6', 150],
+  ['12,', 144],
+  [',6', 6],
+  [`12',6`, 150],
+])('Feet and Inches columns of "%s" give %d in', async (cells, expectedInches) => {
+  const { designs } = await planText(`Cable,Feet,Inches,End A,End B\nCat6,${cells},RJ45,RJ45`);
+  expect(designs).toMatchObject([{ lengthEach: expectedInches * 25_400 }]);
+});
+
+test('a row whose quantity is a formula error is left out', async () => {
+  const plan = await planText(`${HEADER}\nA1,Cat6,#N/A,10,RJ45,RJ45`);
+  expect(plan).toMatchObject({ cables: [], skippedRows: [{ line: 2 }] });
+});

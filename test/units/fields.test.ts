@@ -1,5 +1,6 @@
 import {
   allowBlank,
+  convertDraftUnit,
   createIntegerRule,
   createLengthField,
   createNumberField,
@@ -42,3 +43,17 @@ test.each([
 ])('parses the signed number %s', (text, expected) => {
   expect(parseNumber(text).value).toBe(expected);
 });
+
+test.each([
+  ['25', 'ft', '25 ft'],
+  ['25', 'm', '25'],
+  [`12'6"`, 'ft', `12'6"`],
+])(
+  'a draft length of %s typed in %s is restored as %s in a metres form',
+  (length, lengthUnit, expected) => {
+    expect(convertDraftUnit({ length, lengthUnit }, 'length', 'm')).toEqual({
+      length: expected,
+      lengthUnit: 'm',
+    });
+  },
+);

@@ -68,3 +68,7 @@ test('returns a non-negative integer for any text that it accepts', () => {
     }),
   );
 });
+
+test('rejects 1.500 in a millimetre field and names both readings', () => {
+  expect(parseLength('1.500', 'mm').message).toBe('1.500 can be read two ways. Type 1500 or 1.5.');
+});

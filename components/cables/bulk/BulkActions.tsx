@@ -17,7 +17,7 @@ import { useOverlays } from '@/hooks/useOverlays';
 import { useProjectStore } from '@/hooks/useProject';
 import { findSharedEnd, findSharedValue } from '@/lib/cableList/sharedValues';
 import { describeCables } from '@/lib/cableList/wording';
-import type { CableDesign } from '@/lib/cables/cable';
+import type { CableDesign, EndKey } from '@/lib/cables/cable';
 import { toEndValues } from '@/lib/cables/endForm';
 import { listIds } from '@/lib/db/rows';
 import { getDefaultHeatshrink } from '@/lib/standards/standards';
@@ -44,7 +44,7 @@ export function BulkActions({ selection, isOwnOrder }: BulkActionsProps): ReactE
   const applyPatch = (patch: Partial<CableDesign>): Promise<boolean> =>
     writes.updateCables(cables, patch);
 
-  function changeEnd(endKey: 'endA' | 'endB', title: string): void {
+  function changeEnd(endKey: EndKey, title: string): void {
     const sharedEnd = findSharedEnd(cables, endKey);
     const data = projectStore.getState();
     const defaultHeatshrink = getDefaultHeatshrink(data, data.project.lengthUnit);

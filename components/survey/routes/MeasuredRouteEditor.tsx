@@ -6,6 +6,7 @@ import { Columns } from '@/components/ui/Columns';
 import { FieldMessage } from '@/components/ui/FieldMessage';
 import { useChildRowForm } from '@/hooks/projects/useChildRowForm';
 import { useLengthUnit, useProjectRows } from '@/hooks/useProject';
+import { convertDraftUnit } from '@/lib/forms/fields';
 import { sanitizeRoomId } from '@/lib/rooms/rooms';
 import type { MeasuredRoute } from '@/lib/survey/estimateBasis';
 import { createRouteFormSchema } from '@/lib/survey/forms';
@@ -21,11 +22,12 @@ export function MeasuredRouteEditor({ route }: { route: MeasuredRoute | undefine
     initialValues: {
       name: route?.name ?? '',
       length: formatLengthInput(route?.length, unit),
+      lengthUnit: unit,
       fromRoomId: route?.fromRoomId ?? null,
       toRoomId: route?.toRoomId ?? null,
     },
     sanitizeDraft: (values) => ({
-      ...values,
+      ...convertDraftUnit(values, 'length', unit),
       fromRoomId: sanitizeRoomId(rooms, values.fromRoomId),
       toRoomId: sanitizeRoomId(rooms, values.toRoomId),
     }),

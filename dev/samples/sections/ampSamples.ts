@@ -1,5 +1,5 @@
-import type { Channel } from '@/lib/amps/channels';
 import { range } from 'es-toolkit';
+import type { Channel } from '@/lib/amps/channels';
 import type { JobBuilder } from '../jobBuilder';
 import type { SectionSamples } from '../sectionSamples';
 

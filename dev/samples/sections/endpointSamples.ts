@@ -1,6 +1,6 @@
+import { range } from 'es-toolkit';
 import type { Gender } from '@/lib/catalog/catalog';
 import type { EndpointKind } from '@/lib/endpoints/endpoints';
-import { range } from 'es-toolkit';
 import type { JobBuilder } from '../jobBuilder';
 import type { SectionSamples } from '../sectionSamples';
 

@@ -1,9 +1,9 @@
+import dayjs from 'dayjs';
+import { chunk, range } from 'es-toolkit';
 import { createStarterItems } from '@/lib/fat/deviceKinds';
 import { createItemValues, NO_DEVICE_LINKS } from '@/lib/fat/fat';
 import type { FatDevice, Heading, ItemValues } from '@/lib/fat/fat';
 import { isSelectedByDefault, listProposals } from '@/lib/fat/proposals';
-import dayjs from 'dayjs';
-import { chunk, range } from 'es-toolkit';
 import type { JobBuilder } from '../jobBuilder';
 import type { SectionSamples } from '../sectionSamples';
 

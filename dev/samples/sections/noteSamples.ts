@@ -1,5 +1,5 @@
-import type { RowValues } from '@/lib/projects/childRows';
 import { range } from 'es-toolkit';
+import type { RowValues } from '@/lib/projects/childRows';
 import type { JobBuilder } from '../jobBuilder';
 import type { SectionSamples } from '../sectionSamples';
 

@@ -1,6 +1,6 @@
+import { range } from 'es-toolkit';
 import { SUBJECT_LABELS } from '@/lib/photos/photo';
 import type { Photo, PhotoTarget } from '@/lib/photos/photo';
-import { range } from 'es-toolkit';
 import type { JobBuilder } from '../jobBuilder';
 import type { SceneName } from '../scenes/drawScene';
 import type { SectionSamples } from '../sectionSamples';

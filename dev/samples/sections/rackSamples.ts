@@ -1,8 +1,8 @@
+import { range } from 'es-toolkit';
 import { toMilliamps } from '@/lib/rack/current';
 import type { Gear } from '@/lib/rack/gear';
 import { DEFAULT_RACK_SETTINGS } from '@/lib/rack/rackSettings';
 import { getSmallUnit, toMicrometres } from '@/lib/units/length';
-import { range } from 'es-toolkit';
 import type { JobBuilder } from '../jobBuilder';
 import type { SectionSamples } from '../sectionSamples';
 

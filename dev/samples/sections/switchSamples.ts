@@ -1,5 +1,5 @@
-import type { NetworkSwitch, Port } from '@/lib/switches/switchPlans';
 import { range } from 'es-toolkit';
+import type { NetworkSwitch, Port } from '@/lib/switches/switchPlans';
 import type { JobBuilder } from '../jobBuilder';
 import type { SectionSamples } from '../sectionSamples';
 

@@ -22,7 +22,7 @@ type CableSpecFormOutput = Omit<CableSpec, 'id' | 'sortOrder' | 'builtIn' | 'isG
 };
 type FlagName = 'isPlenum' | 'isUsuallyBought';
 type CableSpecFormValues = Record<Exclude<keyof CableSpecFormOutput, FlagName>, string> &
-  Pick<CableSpec, FlagName>;
+  Pick<CableSpec, FlagName> & { lengthUnit: ProjectUnit };
 
 const rules = cableSpecRules.shape;
 
@@ -55,6 +55,7 @@ export function createCableSpecFormSchema(
           storedLength: entry.maxRunLength,
         }),
       ),
+      lengthUnit: z.enum(['ft', 'm']),
       isPlenum: z.boolean().nullable(),
       isUsuallyBought: z.boolean(),
       aliases: aliasesField,
@@ -67,7 +68,8 @@ export function createCableSpecFormSchema(
         (spec) => spec.cableTypeId === cableTypeId && spec.id !== entry.id,
       );
       requireFreeName(context, 'name', name, siblings);
-    });
+    })
+    .transform(({ lengthUnit, ...spec }) => spec);
 }
 
 export function toCableSpecFormValues(
@@ -85,6 +87,7 @@ export function toCableSpecFormValues(
     impedanceOhms: formatNumberInput(entry.impedanceOhms),
     outerDiameter: formatLengthInput(entry.outerDiameter, 'mm'),
     maxRunLength: formatLengthInput(entry.maxRunLength, unit),
+    lengthUnit: unit,
     isPlenum: entry.isPlenum ?? null,
     isUsuallyBought: entry.isUsuallyBought ?? false,
     aliases: formatAliases(entry.aliases),

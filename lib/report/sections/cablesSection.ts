@@ -1,5 +1,5 @@
 import { getEndDrawing, mirrorDrawing } from '@/lib/art';
-import type { Cable } from '@/lib/cables/cable';
+import type { Cable, EndKey } from '@/lib/cables/cable';
 import { joinCableRows } from '@/lib/cables/cableRows';
 import { formatLabel } from '@/lib/cables/labels';
 import {
@@ -50,7 +50,7 @@ function renderWarning(warning: CableWarning): Html {
 
 function renderEnd(
   cable: Cable,
-  endKey: 'endA' | 'endB',
+  endKey: EndKey,
   warnings: readonly CableWarning[],
   catalog: Catalog,
 ): Content {

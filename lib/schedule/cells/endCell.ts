@@ -1,5 +1,5 @@
 import { BLANK_END } from '@/lib/cables/cable';
-import type { CableEnd } from '@/lib/cables/cable';
+import type { CableEnd, EndKey } from '@/lib/cables/cable';
 import { cableEndRules } from '@/lib/cables/recordRules';
 import { describeEnd } from '@/lib/cables/wording';
 import type { Catalog } from '@/lib/catalog/catalog';
@@ -8,7 +8,7 @@ import { insertGenderWord } from '@/lib/catalog/wording';
 import { splitEndText } from '../endText';
 import { getConnectorName, matchConnectors } from '../entryNames';
 import { createNameQuestion } from '../questions';
-import type { CellQuestion, EndKey } from '../questions';
+import type { CellQuestion } from '../questions';
 import { acceptCell, rejectCell, toReading, UNANSWERED } from './reading';
 import type { CellReading, CellResult } from './reading';
 
