@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useMemo, useRef } from 'react';
 import type { ComponentRef, ReactElement, Ref } from 'react';
 import type { TextInput } from 'react-native';
 import { FormScreen } from '@/components/forms/FormScreen';
@@ -11,16 +11,8 @@ import { useProject } from '@/hooks/useProject';
 import type { Cable } from '@/lib/cables/cable';
 import { toNextValues } from '@/lib/cables/cableValues';
 import { formatLabel } from '@/lib/cables/labels';
-import { BuildChecks } from './BuildChecks';
+import { CableFields } from './CableFields';
 import { CableMenuButton } from './CableMenuButton';
-import { CablePreview } from './CablePreview';
-import { CableSpecFields } from './CableSpecFields';
-import { ColourFields } from './ColourFields';
-import { CutFields } from './CutFields';
-import { EndFields } from './EndFields';
-import { LabelField } from './LabelField';
-import { LeadShortcuts } from './LeadShortcuts';
-import { OptionalFields } from './OptionalFields';
 
 interface CableFormScreenProps {
   source: CableSource;
@@ -40,6 +32,11 @@ export function CableFormScreen({
   const project = useProject();
   const { showToast } = useOverlays();
   const form = useCableForm(source, onSaved);
+  const { control, context, getValues, patchValues } = form;
+  const fieldsForm = useMemo(
+    () => ({ control, context, getValues, patchValues }),
+    [control, context, getValues, patchValues],
+  );
   const lengthInputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const storedCable = source.mode === 'edit' ? source.cable : undefined;
 
@@ -49,7 +46,7 @@ export function CableFormScreen({
     return form.submitAndContinue((savedCable) => {
       showToast({ message: `Saved ${formatLabel(savedCable)}` });
       lengthInputRef.current?.focus();
-      return toNextValues(form.getValues(), savedCable.label);
+      return toNextValues(getValues(), savedCable.label);
     });
   }
 
@@ -72,15 +69,7 @@ export function CableFormScreen({
         )
       }
     >
-      <CablePreview form={form} />
-      <LeadShortcuts form={form} />
-      <LabelField form={form} />
-      <CableSpecFields form={form} />
-      <EndFields form={form} cableId={storedCable?.id} />
-      <CutFields form={form} lengthInputRef={lengthInputRef} />
-      <BuildChecks form={form} cableId={storedCable?.id} />
-      <ColourFields form={form} />
-      <OptionalFields form={form} />
+      <CableFields form={fieldsForm} cableId={storedCable?.id} lengthInputRef={lengthInputRef} />
     </FormScreen>
   );
 }

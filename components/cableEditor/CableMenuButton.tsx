@@ -8,7 +8,7 @@ import { LeadPicker } from '@/components/leads/LeadPicker';
 import { IconButton } from '@/components/ui/IconButton';
 import { createDeleteItem } from '@/components/ui/menuItems';
 import { Overlay } from '@/components/ui/overlays/Overlay';
-import type { CableForm } from '@/hooks/cables/useCableForm';
+import type { CableRecordForm } from '@/hooks/cables/useCableForm';
 import { useOverlays } from '@/hooks/useOverlays';
 import { useWrite } from '@/hooks/useWrite';
 import type { Cable } from '@/lib/cables/cable';
@@ -18,7 +18,7 @@ import { addSavedLead, toLeadDesign, toLeadValues } from '@/lib/leads/leads';
 import type { LeadDesign } from '@/lib/leads/leads';
 
 interface CableMenuButtonProps {
-  form: CableForm;
+  form: CableRecordForm;
   storedCable: Cable | undefined;
   onDeleted(): void;
 }

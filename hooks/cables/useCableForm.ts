@@ -17,7 +17,12 @@ import { addCables, updateCables } from '@/lib/cables/writeCables';
 import type { Transaction } from '@/lib/db/repository';
 import { useCableFormContext } from './useCableFormContext';
 
-export type CableForm = RecordForm<CableValues, CableDesign, Cable> & { context: CableFormContext };
+export type CableRecordForm = RecordForm<CableValues, CableDesign, Cable> & {
+  context: CableFormContext;
+};
+
+/** What the fields need. Unlike the rest of the form, none of it changes as the user types. */
+export type CableForm = Pick<CableRecordForm, 'control' | 'context' | 'getValues' | 'patchValues'>;
 
 /** What the form opens with. */
 export type CableSource =
@@ -30,7 +35,10 @@ function getInitialValues(source: CableSource, context: CableFormContext): Cable
     : toCopyValues(source.cable, context);
 }
 
-export function useCableForm(source: CableSource, onSaved: (cableId: string) => void): CableForm {
+export function useCableForm(
+  source: CableSource,
+  onSaved: (cableId: string) => void,
+): CableRecordForm {
   const { id: projectId } = useProject();
   const projectStore = useProjectStore();
   const context = useCableFormContext();

@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import type { Cable } from '@/lib/cables/cable';
 
@@ -52,15 +52,17 @@ export function useCableSelection(
   );
 
   // Android's back button ends the mode instead of leaving the tab.
-  const handlesBack = useIsFocused() && mode !== 'browse' && Platform.OS === 'android';
-  useEffect(() => {
-    if (!handlesBack) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setState(BROWSING);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [handlesBack]);
+  const handlesBack = mode !== 'browse' && Platform.OS === 'android';
+  useFocusEffect(
+    useCallback(() => {
+      if (!handlesBack) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setState(BROWSING);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [handlesBack]),
+  );
 
   return { mode, selectedIds, selectedCables, actions };
 }

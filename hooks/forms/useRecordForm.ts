@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { usePreventRemove } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
@@ -61,7 +61,8 @@ export function useRecordForm<Values extends FieldValues, Output, Result>({
     resolver: standardSchemaResolver(schema),
     shouldFocusError: false,
   });
-  const { isDirty, isSubmitted } = form.formState;
+  const { getValues, reset, trigger } = form;
+  const { isDirty } = form.formState;
   const draft = useDraft(form, baselineValues, draftKey);
   const [failedSubmitCount, setFailedSubmitCount] = useState(0);
   const [isLeaving, setIsLeaving] = useState(false);
@@ -108,18 +109,22 @@ export function useRecordForm<Values extends FieldValues, Output, Result>({
     else isSubmittingRef.current = false;
   }
 
-  function patchValues(patch: Partial<Values>): void {
-    form.reset(
-      { ...form.getValues(), ...patch },
-      { keepDefaultValues: true, keepErrors: true, keepIsSubmitted: true, keepSubmitCount: true },
-    );
-    if (isSubmitted) void form.trigger();
-  }
+  const hasFailedSubmit = failedSubmitCount > 0;
+  const patchValues = useCallback(
+    (patch: Partial<Values>) => {
+      reset(
+        { ...getValues(), ...patch },
+        { keepDefaultValues: true, keepErrors: true, keepIsSubmitted: true, keepSubmitCount: true },
+      );
+      if (hasFailedSubmit) void trigger();
+    },
+    [getValues, reset, trigger, hasFailedSubmit],
+  );
 
   const { offeredValues } = draft;
   return {
     control: form.control,
-    getValues: form.getValues,
+    getValues,
     failedSubmitCount,
     patchValues,
     requestLeave,
@@ -145,7 +150,8 @@ export function useRecordForm<Values extends FieldValues, Output, Result>({
     submitAndContinue: (getNextValues) =>
       submitForm((result) => {
         const nextValues = getNextValues(result);
-        form.reset(nextValues);
+        reset(nextValues);
+        setFailedSubmitCount(0);
         setBaselineValues(nextValues);
         draft.discard();
         isSubmittingRef.current = false;
