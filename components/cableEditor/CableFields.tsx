@@ -25,7 +25,6 @@ export const CableFields = memo(function CableFields({
 }: CableFieldsProps) {
   return (
     <>
-      {' '}
       <CablePreview form={form} />
       <LeadShortcuts form={form} />
       <LabelField form={form} />

@@ -49,7 +49,7 @@ async function drawBlankPhoto(data: ProjectData, fileName: string): Promise<Enco
   const context = canvas.getContext('2d');
   context.fillStyle = '#8a94a3';
   context.fillRect(0, 0, width, height);
-  return { bytes: await canvas.encode('jpeg'), width, height };
+  return { bytes: canvas.encodeSync('jpeg'), width, height };
 }
 
 /** Runs the app's own report pipeline on Node. */

@@ -30,7 +30,7 @@ function createConnection(database: Database): DatabaseConnection {
 const files: Pick<FileStore, 'read'> = {
   async read(fileName) {
     const canvas = createCanvas(16, 12);
-    return fileName.endsWith('.png') ? canvas.encode('png') : canvas.encode('jpeg');
+    return fileName.endsWith('.png') ? canvas.encodeSync('png') : canvas.encodeSync('jpeg');
   },
 };
 

@@ -95,7 +95,7 @@ export async function readPdf(bytes: Uint8Array) {
     const viewport = pageProxies[pageIndex].getViewport({ scale: 2 });
     const { canvas, context } = document.canvasFactory.create(viewport.width, viewport.height);
     await pageProxies[pageIndex].render({ canvasContext: context, viewport }).promise;
-    return canvas.encode('png');
+    return canvas.encodeSync('png');
   }
 
   /** Returns the x of the centre of each black mark that the horizontal line at `y` crosses. */
